@@ -1,0 +1,5 @@
+import { defineEndpoints, defineRefusals } from './endpoint';
+
+export const chargeEndpoints = defineEndpoints({});
+
+export const chargeRefusals = defineRefusals({});

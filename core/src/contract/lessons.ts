@@ -1,0 +1,5 @@
+import { defineEndpoints, defineRefusals } from './endpoint';
+
+export const lessonEndpoints = defineEndpoints({});
+
+export const lessonRefusals = defineRefusals({});

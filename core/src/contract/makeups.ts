@@ -1,0 +1,5 @@
+import { defineEndpoints, defineRefusals } from './endpoint';
+
+export const makeupEndpoints = defineEndpoints({});
+
+export const makeupRefusals = defineRefusals({});

@@ -1,0 +1,5 @@
+import { defineEndpoints, defineRefusals } from './endpoint';
+
+export const messageEndpoints = defineEndpoints({});
+
+export const messageRefusals = defineRefusals({});

@@ -1,0 +1,5 @@
+import { defineEndpoints, defineRefusals } from './endpoint';
+
+export const planEndpoints = defineEndpoints({});
+
+export const planRefusals = defineRefusals({});

@@ -1,0 +1,16 @@
+export const LIMITS = {
+  jsonBodyBytes: 256 * 1024,
+  documentBytes: 10 * 1024 * 1024,
+  nameLength: 120,
+  noteLength: 500,
+  amountKurus: 1_000_000_000,
+  seriesYears: 2,
+  calendarWeeks: 6,
+  reportMonths: 36,
+  pageSize: 50,
+  largestPage: 200,
+  roomsPerBranch: 100,
+  trialDays: 60,
+  invitationDays: 7,
+  codeMinutes: 10,
+} as const;
