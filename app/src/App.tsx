@@ -1,0 +1,6 @@
+import '@/i18n';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+export function App() {
+  return <SafeAreaProvider />;
+}
