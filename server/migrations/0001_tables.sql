@@ -1,0 +1,305 @@
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"name" text,
+	"target_phone" text NOT NULL,
+	"person_id" uuid,
+	"branch_ids" uuid[] NOT NULL,
+	"code" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"membership_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invitations_code" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"branch_ids" uuid[] NOT NULL,
+	"person_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "one_time_codes" (
+	"identifier" text NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hash" "bytea" NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_time_codes_key" PRIMARY KEY("identifier","purpose")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"confirmed_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"identifier" text,
+	"name" text,
+	"language" text,
+	"deletion_requested_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_identifier" UNIQUE("identifier")
+);
+--> statement-breakpoint
+CREATE TABLE "charges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"plan_id" uuid,
+	"key" text,
+	"amount_kurus" bigint NOT NULL,
+	"paid_kurus" bigint DEFAULT 0 NOT NULL,
+	"due_date" date NOT NULL,
+	"voided_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_charge_per_key" UNIQUE("plan_id","key"),
+	CONSTRAINT "never_overpaid" CHECK ("charges"."paid_kurus" between 0 and "charges"."amount_kurus")
+);
+--> statement-breakpoint
+CREATE TABLE "plans" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"group_id" uuid,
+	"type" text NOT NULL,
+	"label" text,
+	"amount_kurus" bigint NOT NULL,
+	"package_size" integer,
+	"instalments" integer NOT NULL,
+	"first_due" date NOT NULL,
+	"ended_on" date,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "closed_days" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"branch_id" uuid,
+	"name" text NOT NULL,
+	"first_day" date NOT NULL,
+	"last_day" date NOT NULL,
+	"from_time" text
+);
+--> statement-breakpoint
+CREATE TABLE "consents" (
+	"student_id" uuid PRIMARY KEY NOT NULL,
+	"given_at" timestamp (3) with time zone NOT NULL,
+	"given_by" text NOT NULL,
+	"recorded_by" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "group_members" (
+	"group_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	CONSTRAINT "group_members_key" PRIMARY KEY("group_id","student_id")
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"teacher_id" uuid NOT NULL,
+	"name" text COLLATE "tr-x-icu" NOT NULL,
+	"capacity" integer NOT NULL,
+	CONSTRAINT "capacity_in_range" CHECK ("groups"."capacity" between 1 and 50)
+);
+--> statement-breakpoint
+CREATE TABLE "branches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"name" text COLLATE "tr-x-icu" NOT NULL,
+	"opens_at" text NOT NULL,
+	"closes_at" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "institutions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text COLLATE "tr-x-icu" NOT NULL,
+	"timezone" text NOT NULL,
+	"language" text DEFAULT 'tr' NOT NULL,
+	"trial_ends_at" timestamp (3) with time zone NOT NULL,
+	"activated" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"position" integer NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "teachers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"name" text COLLATE "tr-x-icu" NOT NULL,
+	"phone" text,
+	"branch_ids" uuid[] NOT NULL,
+	"active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"lesson_id" uuid NOT NULL,
+	"resource_id" uuid NOT NULL,
+	"during" "tstzrange" NOT NULL,
+	CONSTRAINT "bookings_key" PRIMARY KEY("lesson_id","resource_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lessons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"teacher_id" uuid NOT NULL,
+	"room_id" uuid,
+	"student_id" uuid,
+	"group_id" uuid,
+	"start" timestamp (3) with time zone NOT NULL,
+	"duration_min" integer NOT NULL,
+	"series_id" uuid,
+	"makeup_of_id" uuid,
+	"status" text DEFAULT 'scheduled' NOT NULL,
+	"cancel_reason" text,
+	CONSTRAINT "duration_in_range" CHECK ("lessons"."duration_min" between 15 and 240),
+	CONSTRAINT "student_or_group" CHECK (("lessons"."student_id" is null) <> ("lessons"."group_id" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "makeup_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"new_lesson_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_item_per_lost_place" UNIQUE("lesson_id","student_id")
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"lesson_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"mark" text,
+	"marked_by" uuid,
+	"marked_at" timestamp (3) with time zone,
+	CONSTRAINT "places_key" PRIMARY KEY("lesson_id","student_id")
+);
+--> statement-breakpoint
+CREATE TABLE "answered_requests" (
+	"key_hash" "bytea" PRIMARY KEY NOT NULL,
+	"request_hash" "bytea" NOT NULL,
+	"sealed_answer" "bytea" NOT NULL,
+	"answered_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "parent_links" (
+	"parent_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	CONSTRAINT "parent_links_key" PRIMARY KEY("parent_id","student_id")
+);
+--> statement-breakpoint
+CREATE TABLE "parents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"name" text COLLATE "tr-x-icu" NOT NULL,
+	"phone" text,
+	"sms_opt_in" boolean NOT NULL,
+	CONSTRAINT "one_parent_per_phone" UNIQUE("institution_id","phone")
+);
+--> statement-breakpoint
+CREATE TABLE "students" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"name" text COLLATE "tr-x-icu" NOT NULL,
+	"search_key" text NOT NULL,
+	"birth_date" date,
+	"active" boolean DEFAULT true NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "closed_days" ADD CONSTRAINT "closed_days_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "closed_days" ADD CONSTRAINT "closed_days_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consents" ADD CONSTRAINT "consents_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consents" ADD CONSTRAINT "consents_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "groups" ADD CONSTRAINT "groups_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "groups" ADD CONSTRAINT "groups_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "groups" ADD CONSTRAINT "groups_teacher_id_teachers_id_fk" FOREIGN KEY ("teacher_id") REFERENCES "public"."teachers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "branches" ADD CONSTRAINT "branches_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teachers" ADD CONSTRAINT "teachers_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_teacher_id_teachers_id_fk" FOREIGN KEY ("teacher_id") REFERENCES "public"."teachers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_makeup_of_id_lessons_id_fk" FOREIGN KEY ("makeup_of_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_new_lesson_id_lessons_id_fk" FOREIGN KEY ("new_lesson_id") REFERENCES "public"."lessons"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "places" ADD CONSTRAINT "places_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "places" ADD CONSTRAINT "places_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "places" ADD CONSTRAINT "places_marked_by_users_id_fk" FOREIGN KEY ("marked_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_parent_id_parents_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."parents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parents" ADD CONSTRAINT "parents_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "students" ADD CONSTRAINT "students_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "students" ADD CONSTRAINT "students_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "invitations_by_role" ON "invitations" USING btree ("institution_id","role","created_at");--> statement-breakpoint
+CREATE INDEX "invitations_by_person" ON "invitations" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "invitations_by_membership" ON "invitations" USING btree ("membership_id");--> statement-breakpoint
+CREATE INDEX "memberships_by_user" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_by_role" ON "memberships" USING btree ("institution_id","role");--> statement-breakpoint
+CREATE INDEX "memberships_by_person" ON "memberships" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_ins_by_expiry" ON "sign_ins" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "charges_by_student" ON "charges" USING btree ("student_id","due_date");--> statement-breakpoint
+CREATE INDEX "plans_by_student" ON "plans" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "closed_days_by_date" ON "closed_days" USING btree ("institution_id","last_day");--> statement-breakpoint
+CREATE INDEX "group_members_by_student" ON "group_members" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "groups_by_name" ON "groups" USING btree ("institution_id","name");--> statement-breakpoint
+CREATE INDEX "groups_by_teacher" ON "groups" USING btree ("teacher_id");--> statement-breakpoint
+CREATE INDEX "branches_by_institution" ON "branches" USING btree ("institution_id");--> statement-breakpoint
+CREATE INDEX "rooms_by_branch" ON "rooms" USING btree ("branch_id");--> statement-breakpoint
+CREATE INDEX "teachers_by_name" ON "teachers" USING btree ("institution_id","name");--> statement-breakpoint
+CREATE INDEX "lessons_by_start" ON "lessons" USING btree ("institution_id","start");--> statement-breakpoint
+CREATE INDEX "lessons_by_teacher" ON "lessons" USING btree ("teacher_id","start");--> statement-breakpoint
+CREATE INDEX "lessons_still_scheduled" ON "lessons" USING btree ("institution_id","start") WHERE "lessons"."status" = 'scheduled';--> statement-breakpoint
+CREATE INDEX "lessons_by_series" ON "lessons" USING btree ("series_id","start") WHERE "lessons"."series_id" is not null;--> statement-breakpoint
+CREATE INDEX "lessons_by_group" ON "lessons" USING btree ("group_id","start") WHERE "lessons"."group_id" is not null;--> statement-breakpoint
+CREATE INDEX "lessons_by_lost_lesson" ON "lessons" USING btree ("makeup_of_id") WHERE "lessons"."makeup_of_id" is not null;--> statement-breakpoint
+CREATE INDEX "makeup_items_by_age" ON "makeup_items" USING btree ("institution_id","status","created_at");--> statement-breakpoint
+CREATE INDEX "makeup_items_by_student" ON "makeup_items" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "makeup_items_by_new_lesson" ON "makeup_items" USING btree ("new_lesson_id");--> statement-breakpoint
+CREATE INDEX "places_by_student" ON "places" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "answered_requests_by_age" ON "answered_requests" USING btree ("answered_at");--> statement-breakpoint
+CREATE INDEX "parent_links_by_student" ON "parent_links" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "students_by_name" ON "students" USING btree ("institution_id","active","name","id");

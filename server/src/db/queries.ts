@@ -1,0 +1,19 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { refuse } from '../http/refuse';
+
+type ArrayType = 'uuid' | 'text' | 'date' | 'timestamptz' | 'int' | 'bigint' | 'boolean';
+
+/** A list as one parameter, so that the statement's text is the same for any length. */
+export const arrayOf = (type: ArrayType, values: readonly unknown[]): SQL =>
+  sql`${sql.param(values)}::${sql.raw(type)}[]`;
+
+export const isAnyOf = (column: SQLWrapper, ids: readonly string[]): SQL =>
+  sql`${column} = any(${arrayOf('uuid', ids)})`;
+
+export const totalOf = (amount: SQLWrapper, where: SQL = sql`true`) =>
+  sql`coalesce(sum(${amount}) filter (where ${where}), 0)`.mapWith(Number);
+
+/** The row that a query by id found. No row, as for anything out of scope, is a 404. */
+export function found<Row>(rows: readonly Row[], field?: string): Row {
+  return rows[0] ?? refuse('not_found', { field });
+}

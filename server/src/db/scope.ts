@@ -1,0 +1,84 @@
+import type { Role } from '@kursiva/core/contract/endpoint';
+import { and, arrayOverlaps, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { isAnyOf } from './queries';
+import { teachers } from './tables/institution';
+import { lessons } from './tables/lessons';
+import { students } from './tables/students';
+
+/** What one membership may reach. Every query on behalf of a member goes through it. */
+export interface Scope {
+  membershipId: string;
+  institutionId: string;
+  role: Role;
+  /** A manager's or a teacher's own branches; all of them for the other roles. */
+  branchIds: string[];
+  /** The teacher, parent or student that the member is. */
+  personId: string | null;
+  /** A parent's children, or the student themself. */
+  studentIds: string[];
+}
+
+interface BranchColumns {
+  institutionId: Column;
+  branchId: Column;
+}
+
+/** Rows of the caller's institution, for a manager of their branches, narrowed by a filter. */
+export function inBranches(scope: Scope, table: BranchColumns, branchId?: string): SQL | undefined {
+  return and(
+    eq(table.institutionId, scope.institutionId),
+    scope.role === 'manager' ? isAnyOf(table.branchId, scope.branchIds) : undefined,
+    branchId ? eq(table.branchId, branchId) : undefined,
+  );
+}
+
+function byRole(scope: Scope, conditions: { teacher: SQL; family: SQL }): SQL | undefined {
+  if (scope.role === 'owner' || scope.role === 'manager') return undefined;
+  return scope.role === 'teacher' ? conditions.teacher : conditions.family;
+}
+
+export function visibleStudents(scope: Scope, branchId?: string): SQL | undefined {
+  return and(
+    inBranches(scope, students, branchId),
+    sql`not ${students.deleted}`,
+    byRole(scope, {
+      teacher: sql`${students.id} in (
+        select place.student_id from lessons taught join places place on place.lesson_id = taught.id
+        where taught.teacher_id = ${scope.personId}
+        union all
+        select member.student_id from groups led join group_members member on member.group_id = led.id
+        where led.teacher_id = ${scope.personId})`,
+      family: isAnyOf(students.id, scope.studentIds),
+    }),
+  );
+}
+
+export function visibleLessons(scope: Scope, branchId?: string): SQL | undefined {
+  return and(
+    inBranches(scope, lessons, branchId),
+    byRole(scope, {
+      teacher: sql`${lessons.teacherId} = ${scope.personId}`,
+      family: sql`${lessons.id} in (select own.lesson_id from places own where ${isAnyOf(sql`own.student_id`, scope.studentIds)})`,
+    }),
+  );
+}
+
+/** Charges and parts of payments: by their own branch for staff, by student for a family. */
+export function visibleMoney(
+  scope: Scope,
+  table: BranchColumns & { studentId: Column },
+  branchId?: string,
+): SQL | undefined {
+  return and(
+    inBranches(scope, table, branchId),
+    byRole(scope, { teacher: sql`false`, family: isAnyOf(table.studentId, scope.studentIds) }),
+  );
+}
+
+export function visibleTeachers(scope: Scope, branchId?: string): SQL | undefined {
+  return and(
+    eq(teachers.institutionId, scope.institutionId),
+    arrayOverlaps(teachers.branchIds, branchId ? [branchId] : scope.branchIds),
+    byRole(scope, { teacher: sql`${teachers.id} = ${scope.personId}`, family: sql`false` }),
+  );
+}

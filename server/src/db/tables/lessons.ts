@@ -1,0 +1,114 @@
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
+import { instant, primaryId, timeRange } from '../columns';
+import { userId } from './access';
+import { groupId } from './groups';
+import { branchId, institutionId, rooms, teacherId } from './institution';
+import { studentId } from './students';
+
+export const lessonId = () =>
+  uuid().references((): AnyPgColumn => lessons.id, { onDelete: 'cascade' });
+
+export const lessons = pgTable(
+  'lessons',
+  {
+    id: primaryId(),
+    institutionId: institutionId(),
+    branchId: branchId().notNull(),
+    teacherId: teacherId().notNull(),
+    roomId: uuid().references(() => rooms.id, { onDelete: 'cascade' }),
+    studentId: studentId(),
+    groupId: groupId(),
+    start: instant().notNull(),
+    durationMin: integer().notNull(),
+    seriesId: uuid(),
+    /** The lost lesson that this one makes up for. */
+    makeupOfId: lessonId(),
+    status: text({ enum: ['scheduled', 'done', 'cancelled'] })
+      .notNull()
+      .default('scheduled'),
+    cancelReason: text(),
+  },
+  (table) => [
+    index('lessons_by_start').on(table.institutionId, table.start),
+    index('lessons_by_teacher').on(table.teacherId, table.start),
+    index('lessons_still_scheduled')
+      .on(table.institutionId, table.start)
+      .where(sql`${table.status} = 'scheduled'`),
+    index('lessons_by_series')
+      .on(table.seriesId, table.start)
+      .where(sql`${table.seriesId} is not null`),
+    index('lessons_by_group')
+      .on(table.groupId, table.start)
+      .where(sql`${table.groupId} is not null`),
+    index('lessons_by_lost_lesson')
+      .on(table.makeupOfId)
+      .where(sql`${table.makeupOfId} is not null`),
+    check('duration_in_range', sql`${table.durationMin} between 15 and 240`),
+    check('student_or_group', sql`(${table.studentId} is null) <> (${table.groupId} is null)`),
+  ],
+);
+
+/** A student's place on a lesson's roster, with their attendance mark. */
+export const places = pgTable(
+  'places',
+  {
+    lessonId: lessonId().notNull(),
+    studentId: studentId().notNull(),
+    mark: text({ enum: ['present', 'absent', 'excused'] }),
+    markedBy: userId(),
+    /** Also set by clearing, so that an older mark cannot come back. */
+    markedAt: instant(),
+  },
+  (table) => [
+    primaryKey({ name: 'places_key', columns: [table.lessonId, table.studentId] }),
+    index('places_by_student').on(table.studentId),
+  ],
+);
+
+/**
+ * One row for each teacher, room and student that a live lesson holds. The `no_double_booking`
+ * constraint, which Drizzle cannot express, is in the guards migration.
+ */
+export const bookings = pgTable(
+  'bookings',
+  {
+    lessonId: lessonId().notNull(),
+    resourceId: uuid().notNull(),
+    during: timeRange().notNull(),
+  },
+  (table) => [primaryKey({ name: 'bookings_key', columns: [table.lessonId, table.resourceId] })],
+);
+
+export const makeupItems = pgTable(
+  'makeup_items',
+  {
+    id: primaryId(),
+    institutionId: institutionId(),
+    branchId: branchId().notNull(),
+    lessonId: lessonId().notNull(),
+    studentId: studentId().notNull(),
+    reason: text().notNull(),
+    status: text({ enum: ['open', 'scheduled', 'closed'] })
+      .notNull()
+      .default('open'),
+    newLessonId: uuid().references(() => lessons.id, { onDelete: 'set null' }),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    unique('one_item_per_lost_place').on(table.lessonId, table.studentId),
+    index('makeup_items_by_age').on(table.institutionId, table.status, table.createdAt),
+    index('makeup_items_by_student').on(table.studentId),
+    index('makeup_items_by_new_lesson').on(table.newLessonId),
+  ],
+);

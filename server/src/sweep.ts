@@ -1,0 +1,15 @@
+import type { Services } from './context';
+import { forgetOldAnswers } from './http/idempotency';
+
+const STEPS: ((services: Services) => Promise<void>)[] = [forgetOldAnswers];
+
+/**
+ * Does whatever the clock says is due. Running it again, or on several servers at once, does
+ * nothing twice. A step that fails holds up no other.
+ */
+export async function sweep(services: Services): Promise<void> {
+  const failures: unknown[] = [];
+  for (const step of STEPS) await step(services).catch((error: unknown) => failures.push(error));
+  if (failures.length > 0)
+    throw new AggregateError(failures, 'The sweep failed', { cause: failures[0] });
+}
