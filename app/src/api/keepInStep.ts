@@ -1,0 +1,63 @@
+import { AppState } from 'react-native';
+import { tickClock, useClock } from '@/store/clock';
+import { useConnection } from '@/store/connection';
+import { prefer, usePreferences } from '@/store/preferences';
+import { forgetReadsWhere, markReadsStale, restoreReadCache } from '@/store/readCache';
+import { membershipOf, restoreSession, useSession } from '@/store/session';
+import { call, refreshAccount } from './client';
+import { mayKeep } from './reads';
+
+export const HEARTBEAT_MS = 3_000;
+
+const forgetLostMemberships = () => forgetReadsWhere((key) => !mayKeep(key));
+
+/** Loads what the device remembers. A part that cannot be read starts empty. */
+export async function restoreStores(): Promise<void> {
+  await Promise.allSettled([
+    restoreSession(),
+    restoreReadCache(),
+    useClock.persist.rehydrate(),
+    usePreferences.persist.rehydrate(),
+  ]);
+  forgetLostMemberships();
+  tickClock();
+}
+
+/** Keeps the stores in step with each other and with the server, until the result is called. */
+export function keepInStep(): () => void {
+  const stopFollowingSession = useSession.subscribe((session, before) => {
+    forgetLostMemberships();
+    if (membershipOf(session)?.id !== membershipOf(before)?.id) prefer({ branchId: null });
+    const language = session.account?.user.language;
+    if (language && language !== before.account?.user.language) prefer({ language });
+  });
+
+  const stopFollowingConnection = useConnection.subscribe(({ offline }) => {
+    if (!offline) void refreshAccount();
+  });
+
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    tickClock();
+    markReadsStale();
+    void refreshAccount();
+  });
+
+  let probing = false;
+  const heartbeat = setInterval(async () => {
+    tickClock();
+    if (probing || !useConnection.getState().offline) return;
+    probing = true;
+    await call('getHealth', {});
+    probing = false;
+  }, HEARTBEAT_MS);
+
+  void refreshAccount();
+
+  return () => {
+    stopFollowingSession();
+    stopFollowingConnection();
+    appState.remove();
+    clearInterval(heartbeat);
+  };
+}
