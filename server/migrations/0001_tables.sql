@@ -80,6 +80,18 @@ CREATE TABLE "plans" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "absences" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"teacher_id" uuid NOT NULL,
+	"first_day" date NOT NULL,
+	"last_day" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "closed_day_lessons" (
+	"lesson_id" uuid PRIMARY KEY NOT NULL,
+	"closed_day_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "closed_days" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"institution_id" uuid NOT NULL,
@@ -110,6 +122,7 @@ CREATE TABLE "groups" (
 	"teacher_id" uuid NOT NULL,
 	"name" text COLLATE "tr-x-icu" NOT NULL,
 	"capacity" integer NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "capacity_in_range" CHECK ("groups"."capacity" between 1 and 50)
 );
 --> statement-breakpoint
@@ -240,6 +253,9 @@ ALTER TABLE "charges" ADD CONSTRAINT "charges_plan_id_plans_id_fk" FOREIGN KEY (
 ALTER TABLE "plans" ADD CONSTRAINT "plans_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "absences" ADD CONSTRAINT "absences_teacher_id_teachers_id_fk" FOREIGN KEY ("teacher_id") REFERENCES "public"."teachers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "closed_day_lessons" ADD CONSTRAINT "closed_day_lessons_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "closed_day_lessons" ADD CONSTRAINT "closed_day_lessons_closed_day_id_closed_days_id_fk" FOREIGN KEY ("closed_day_id") REFERENCES "public"."closed_days"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closed_days" ADD CONSTRAINT "closed_days_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closed_days" ADD CONSTRAINT "closed_days_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -283,6 +299,8 @@ CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statem
 CREATE INDEX "sign_ins_by_expiry" ON "sign_ins" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "charges_by_student" ON "charges" USING btree ("student_id","due_date");--> statement-breakpoint
 CREATE INDEX "plans_by_student" ON "plans" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "absences_by_teacher" ON "absences" USING btree ("teacher_id","last_day");--> statement-breakpoint
+CREATE INDEX "closed_day_lessons_by_day" ON "closed_day_lessons" USING btree ("closed_day_id");--> statement-breakpoint
 CREATE INDEX "closed_days_by_date" ON "closed_days" USING btree ("institution_id","last_day");--> statement-breakpoint
 CREATE INDEX "group_members_by_student" ON "group_members" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "groups_by_name" ON "groups" USING btree ("institution_id","name");--> statement-breakpoint

@@ -38,7 +38,7 @@ export async function findGroup({ db, scope }: MemberContext, id: string) {
     await db
       .select()
       .from(groups)
-      .where(and(eq(groups.id, id), inBranches(scope, groups))),
+      .where(and(eq(groups.id, id), eq(groups.removed, false), inBranches(scope, groups))),
   );
 }
 

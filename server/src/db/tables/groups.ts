@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { primaryId, sortedName } from '../columns';
 import { branchId, institutionId, teacherId } from './institution';
 import { studentId } from './students';
@@ -13,6 +13,8 @@ export const groups = pgTable(
     teacherId: teacherId().notNull(),
     name: sortedName().notNull(),
     capacity: integer().notNull(),
+    /** A removed group stays, to name its past lessons and charges. */
+    removed: boolean().notNull().default(false),
   },
   (table) => [
     index('groups_by_name').on(table.institutionId, table.name),
