@@ -102,5 +102,7 @@ export const sizes = {
   /** From this window width the tabs stand at the left. */
   wideFrom: 900,
   readable: 760,
-  overlay: 480,
+  overlay: 560,
 } as const;
+
+export const shadows = { floating: '0 8px 24px rgba(0, 0, 0, 0.16)' } as const;

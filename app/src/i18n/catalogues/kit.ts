@@ -1,3 +1,46 @@
-export const en = {};
+export const en = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  done: 'Done',
+  clear: 'Clear',
+  choose: 'Choose',
+  search: 'Search',
+  noMatches: 'Nothing matches your search',
+  noChoices: 'Nothing to choose from yet',
+  loading: 'Loading…',
+  failed: 'This could not be loaded',
+  retry: 'Try again',
+  increase: 'Increase',
+  decrease: 'Decrease',
+  between: 'Enter a whole number from {{min}} to {{max}}',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'What you entered has not been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  /** Gives the iOS picker a 24-hour clock and weeks that start on Monday. */
+  pickerLocale: 'en-GB',
+};
 
-export const tr: typeof en = {};
+export const tr: typeof en = {
+  back: 'Geri',
+  close: 'Kapat',
+  cancel: 'Vazgeç',
+  done: 'Tamam',
+  clear: 'Temizle',
+  choose: 'Seçin',
+  search: 'Ara',
+  noMatches: 'Aramanızla eşleşen sonuç yok',
+  noChoices: 'Henüz seçenek yok',
+  loading: 'Yükleniyor…',
+  failed: 'Bilgiler yüklenemedi',
+  retry: 'Tekrar dene',
+  increase: 'Artır',
+  decrease: 'Azalt',
+  between: '{{min}} ile {{max}} arasında bir tam sayı girin',
+  discardTitle: 'Değişiklikler silinsin mi?',
+  discardMessage: 'Girdiğiniz bilgiler kaydedilmedi.',
+  discard: 'Sil',
+  keepEditing: 'Düzenlemeye dön',
+  pickerLocale: 'tr-TR',
+};

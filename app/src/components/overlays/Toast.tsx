@@ -1,0 +1,59 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/layout';
+import { useOverlays } from '@/components/overlays/overlayStore';
+import { Text } from '@/components/Text';
+import { colors, radius, shadows, sizes, space } from '@/constants/theme';
+
+const SHOWN_MS = 3500;
+/** Clear of the tab bar, or of a screen's main button. */
+const LIFT = 88;
+
+export function Toast() {
+  const toast = useOverlays((overlays) => overlays.toast);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => useOverlays.setState({ toast: null }), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View role="status" style={[styles.place, { bottom: insets.bottom + LIFT }]}>
+      {toast && (
+        <Row gap={space.small} style={styles.toast}>
+          <Icon name="checkmark-circle" tone="accentOnInk" />
+          <Text variant="label" tone="inverse">
+            {toast.text}
+          </Text>
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexShrink: 1,
+    maxWidth: sizes.overlay,
+    paddingHorizontal: 16,
+    paddingVertical: space.gap,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.trackOnInk,
+    backgroundColor: colors.ink,
+    boxShadow: shadows.floating,
+  },
+});

@@ -1,0 +1,43 @@
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+export interface Question {
+  title: string;
+  /** What will happen, with numbers. */
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
+
+export interface OpenQuestion extends Question {
+  answer: (confirmed: boolean) => void;
+}
+
+interface Overlays {
+  question: OpenQuestion | null;
+  toast: { text: string } | null;
+  /** The open sheets, the frontmost last. */
+  sheets: string[];
+}
+
+export const useOverlays = create<Overlays>(() => ({ question: null, toast: null, sheets: [] }));
+
+/** Asks before something that cannot be undone. Dismissing the dialog answers false. */
+export function confirm(question: Question): Promise<boolean> {
+  Keyboard.dismiss();
+  useOverlays.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (confirmed: boolean) => {
+      useOverlays.setState({ question: null });
+      resolve(confirmed);
+    };
+    useOverlays.setState({ question: { ...question, answer } });
+  });
+}
+
+/** Says briefly that something succeeded. */
+export function toast(text: string): void {
+  useOverlays.setState({ toast: { text } });
+  AccessibilityInfo.announceForAccessibility(text);
+}

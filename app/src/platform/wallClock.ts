@@ -1,0 +1,58 @@
+import {
+  at,
+  dateOf,
+  MINUTE_MS,
+  timeOf,
+  wallClockOf,
+  type LocalDate,
+} from '@kursiva/core/rules/dates';
+
+export type PickerMode = 'date' | 'time' | 'datetime';
+
+export interface PickerProps {
+  mode: PickerMode;
+  label: string;
+  value: string | null;
+  /** The value as the field words it, for a screen reader. */
+  text: string;
+  min?: LocalDate;
+  max?: LocalDate;
+  onChange: (value: string) => void;
+  onActive: (active: boolean) => void;
+}
+
+/**
+ * The phones' pickers work on instants. Running them in UTC, which has no daylight-saving gaps,
+ * makes the digits that they show the digits that we store, whatever zone the device is in.
+ */
+export const PICKER_ZONE = 'UTC';
+
+export function toPickerDate(mode: PickerMode, value: string): Date {
+  const wallClock = { date: at(value, '12:00'), time: at('2000-01-01', value), datetime: value }[
+    mode
+  ];
+  return new Date(`${wallClockOf(wallClock)}:00Z`);
+}
+
+export function fromPickerDate(mode: PickerMode, date: Date): string {
+  const read = { date: dateOf, time: timeOf, datetime: wallClockOf }[mode];
+  return read(date.toISOString());
+}
+
+/** What a phone's picker opens on: the value, or else the present hour, kept within the bounds. */
+export function pickerRange({ mode, value, min, max }: PickerProps) {
+  const now = new Date();
+  const present = new Date(now.getTime() - now.getTimezoneOffset() * MINUTE_MS).setUTCMinutes(
+    0,
+    0,
+    0,
+  );
+  const minimumDate = min ? toPickerDate('datetime', at(min, '00:00')) : undefined;
+  const maximumDate = max ? toPickerDate('datetime', at(max, '23:59')) : undefined;
+  const wanted = value ? toPickerDate(mode, value).getTime() : present;
+  const within = Math.min(
+    Math.max(wanted, minimumDate?.getTime() ?? -Infinity),
+    maximumDate?.getTime() ?? Infinity,
+  );
+  return { value: new Date(within), minimumDate, maximumDate };
+}
