@@ -179,9 +179,12 @@ CREATE TABLE "lessons" (
 	"start" timestamp (3) with time zone NOT NULL,
 	"duration_min" integer NOT NULL,
 	"series_id" uuid,
+	"series_week" integer,
 	"makeup_of_id" uuid,
 	"status" text DEFAULT 'scheduled' NOT NULL,
 	"cancel_reason" text,
+	"moved_at" timestamp (3) with time zone,
+	CONSTRAINT "week_with_series" CHECK (("lessons"."series_id" is null) = ("lessons"."series_week" is null)),
 	CONSTRAINT "duration_in_range" CHECK ("lessons"."duration_min" between 15 and 240),
 	CONSTRAINT "student_or_group" CHECK (("lessons"."student_id" is null) <> ("lessons"."group_id" is null))
 );
@@ -195,16 +198,22 @@ CREATE TABLE "makeup_items" (
 	"reason" text NOT NULL,
 	"status" text DEFAULT 'open' NOT NULL,
 	"new_lesson_id" uuid,
+	"closed_reason" text,
+	"proposed_start" timestamp (3) with time zone,
+	"proposed_room_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "one_item_per_lost_place" UNIQUE("lesson_id","student_id")
 );
 --> statement-breakpoint
 CREATE TABLE "places" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"lesson_id" uuid NOT NULL,
 	"student_id" uuid NOT NULL,
 	"mark" text,
 	"marked_by" uuid,
 	"marked_at" timestamp (3) with time zone,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"makeup_granted" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "places_key" PRIMARY KEY("lesson_id","student_id")
 );
 --> statement-breakpoint
@@ -281,6 +290,7 @@ ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_branch_id_branches_id_fk
 ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_new_lesson_id_lessons_id_fk" FOREIGN KEY ("new_lesson_id") REFERENCES "public"."lessons"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_proposed_room_id_rooms_id_fk" FOREIGN KEY ("proposed_room_id") REFERENCES "public"."rooms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_marked_by_users_id_fk" FOREIGN KEY ("marked_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -311,10 +321,10 @@ CREATE INDEX "teachers_by_name" ON "teachers" USING btree ("institution_id","nam
 CREATE INDEX "lessons_by_start" ON "lessons" USING btree ("institution_id","start");--> statement-breakpoint
 CREATE INDEX "lessons_by_teacher" ON "lessons" USING btree ("teacher_id","start");--> statement-breakpoint
 CREATE INDEX "lessons_still_scheduled" ON "lessons" USING btree ("institution_id","start") WHERE "lessons"."status" = 'scheduled';--> statement-breakpoint
-CREATE INDEX "lessons_by_series" ON "lessons" USING btree ("series_id","start") WHERE "lessons"."series_id" is not null;--> statement-breakpoint
+CREATE INDEX "lessons_by_series" ON "lessons" USING btree ("series_id","series_week") WHERE "lessons"."series_id" is not null;--> statement-breakpoint
 CREATE INDEX "lessons_by_group" ON "lessons" USING btree ("group_id","start") WHERE "lessons"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "lessons_by_lost_lesson" ON "lessons" USING btree ("makeup_of_id") WHERE "lessons"."makeup_of_id" is not null;--> statement-breakpoint
-CREATE INDEX "makeup_items_by_age" ON "makeup_items" USING btree ("institution_id","status","created_at");--> statement-breakpoint
+CREATE INDEX "makeup_items_by_age" ON "makeup_items" USING btree ("institution_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "makeup_items_by_student" ON "makeup_items" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "makeup_items_by_new_lesson" ON "makeup_items" USING btree ("new_lesson_id");--> statement-breakpoint
 CREATE INDEX "places_by_student" ON "places" USING btree ("student_id");--> statement-breakpoint

@@ -1,5 +1,7 @@
+import { LESSON_STATUSES, MAKEUP_STATUSES, MARKS } from '@kursiva/core/contract/lessonRecords';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   index,
   integer,
@@ -32,12 +34,14 @@ export const lessons = pgTable(
     start: instant().notNull(),
     durationMin: integer().notNull(),
     seriesId: uuid(),
+    /** Which week of its series the lesson stands for, wherever it has been moved. */
+    seriesWeek: integer(),
     /** The lost lesson that this one makes up for. */
     makeupOfId: lessonId(),
-    status: text({ enum: ['scheduled', 'done', 'cancelled'] })
-      .notNull()
-      .default('scheduled'),
+    status: text({ enum: LESSON_STATUSES }).notNull().default('scheduled'),
     cancelReason: text(),
+    /** When `start` last changed. */
+    movedAt: instant(),
   },
   (table) => [
     index('lessons_by_start').on(table.institutionId, table.start),
@@ -46,7 +50,7 @@ export const lessons = pgTable(
       .on(table.institutionId, table.start)
       .where(sql`${table.status} = 'scheduled'`),
     index('lessons_by_series')
-      .on(table.seriesId, table.start)
+      .on(table.seriesId, table.seriesWeek)
       .where(sql`${table.seriesId} is not null`),
     index('lessons_by_group')
       .on(table.groupId, table.start)
@@ -54,21 +58,30 @@ export const lessons = pgTable(
     index('lessons_by_lost_lesson')
       .on(table.makeupOfId)
       .where(sql`${table.makeupOfId} is not null`),
+    check('week_with_series', sql`(${table.seriesId} is null) = (${table.seriesWeek} is null)`),
     check('duration_in_range', sql`${table.durationMin} between 15 and 240`),
     check('student_or_group', sql`(${table.studentId} is null) <> (${table.groupId} is null)`),
   ],
 );
 
-/** A student's place on a lesson's roster, with their attendance mark. */
+/**
+ * A student's place on a lesson's roster, with their attendance mark. A cancelled lesson keeps its
+ * marks in case the cancellation is undone; until then they count for nothing.
+ */
 export const places = pgTable(
   'places',
   {
+    id: uuid().notNull().defaultRandom(),
     lessonId: lessonId().notNull(),
     studentId: studentId().notNull(),
-    mark: text({ enum: ['present', 'absent', 'excused'] }),
+    mark: text({ enum: MARKS }),
     markedBy: userId(),
     /** Also set by clearing, so that an older mark cannot come back. */
     markedAt: instant(),
+    /** Counts the changes to the mark. */
+    revision: integer().notNull().default(0),
+    /** Staff granted a make-up for this excused absence. */
+    makeupGranted: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ name: 'places_key', columns: [table.lessonId, table.studentId] }),
@@ -99,15 +112,18 @@ export const makeupItems = pgTable(
     lessonId: lessonId().notNull(),
     studentId: studentId().notNull(),
     reason: text().notNull(),
-    status: text({ enum: ['open', 'scheduled', 'closed'] })
-      .notNull()
-      .default('open'),
+    status: text({ enum: MAKEUP_STATUSES }).notNull().default('open'),
     newLessonId: uuid().references(() => lessons.id, { onDelete: 'set null' }),
+    /** Set while it is closed without a lesson; empty when the student left. */
+    closedReason: text(),
+    /** What the lost lesson's teacher proposes for an open item. */
+    proposedStart: instant(),
+    proposedRoomId: uuid().references(() => rooms.id, { onDelete: 'set null' }),
     createdAt: instant().notNull(),
   },
   (table) => [
     unique('one_item_per_lost_place').on(table.lessonId, table.studentId),
-    index('makeup_items_by_age').on(table.institutionId, table.status, table.createdAt),
+    index('makeup_items_by_age').on(table.institutionId, table.status, table.createdAt, table.id),
     index('makeup_items_by_student').on(table.studentId),
     index('makeup_items_by_new_lesson').on(table.newLessonId),
   ],
