@@ -102,11 +102,41 @@ CREATE TABLE "closed_days" (
 	"from_time" text
 );
 --> statement-breakpoint
+CREATE TABLE "archive_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "archive_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"student_id" uuid NOT NULL,
+	"document_id" uuid,
+	"action" text NOT NULL,
+	"user_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "consents" (
 	"student_id" uuid PRIMARY KEY NOT NULL,
 	"given_at" timestamp (3) with time zone NOT NULL,
 	"given_by" text NOT NULL,
-	"recorded_by" uuid NOT NULL
+	"recorded_by" uuid NOT NULL,
+	"recorded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "document_parts" (
+	"document_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	CONSTRAINT "document_parts_key" PRIMARY KEY("document_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"student_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"key_id" text,
+	"uploaded_by" uuid NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "group_members" (
@@ -267,8 +297,14 @@ ALTER TABLE "closed_day_lessons" ADD CONSTRAINT "closed_day_lessons_lesson_id_le
 ALTER TABLE "closed_day_lessons" ADD CONSTRAINT "closed_day_lessons_closed_day_id_closed_days_id_fk" FOREIGN KEY ("closed_day_id") REFERENCES "public"."closed_days"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closed_days" ADD CONSTRAINT "closed_days_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closed_days" ADD CONSTRAINT "closed_days_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "archive_events" ADD CONSTRAINT "archive_events_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "archive_events" ADD CONSTRAINT "archive_events_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "archive_events" ADD CONSTRAINT "archive_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_parts" ADD CONSTRAINT "document_parts_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -312,6 +348,10 @@ CREATE INDEX "plans_by_student" ON "plans" USING btree ("student_id");--> statem
 CREATE INDEX "absences_by_teacher" ON "absences" USING btree ("teacher_id","last_day");--> statement-breakpoint
 CREATE INDEX "closed_day_lessons_by_day" ON "closed_day_lessons" USING btree ("closed_day_id");--> statement-breakpoint
 CREATE INDEX "closed_days_by_date" ON "closed_days" USING btree ("institution_id","last_day");--> statement-breakpoint
+CREATE INDEX "archive_events_by_student" ON "archive_events" USING btree ("student_id","id");--> statement-breakpoint
+CREATE INDEX "archive_events_by_document" ON "archive_events" USING btree ("document_id","id");--> statement-breakpoint
+CREATE INDEX "documents_by_student" ON "documents" USING btree ("student_id","uploaded_at","id");--> statement-breakpoint
+CREATE INDEX "documents_by_key" ON "documents" USING btree ("key_id");--> statement-breakpoint
 CREATE INDEX "group_members_by_student" ON "group_members" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "groups_by_name" ON "groups" USING btree ("institution_id","name");--> statement-breakpoint
 CREATE INDEX "groups_by_teacher" ON "groups" USING btree ("teacher_id");--> statement-breakpoint

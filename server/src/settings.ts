@@ -3,6 +3,13 @@ import { z } from 'zod';
 const dailyCap = (usual: number) =>
   z.coerce.number().int().nonnegative().default(usual).describe('a whole number');
 
+const documentKey = z
+  .string()
+  .trim()
+  .regex(/^[\da-f]{64}$/i)
+  .refine((key) => new Set(key).size >= 10)
+  .transform((key) => Buffer.from(key, 'hex'));
+
 const environment = z.object({
   DATABASE_URL: z
     .string()
@@ -17,6 +24,13 @@ const environment = z.object({
     .min(32)
     .refine((secret) => new Set(secret).size >= 10)
     .describe('at least 32 random characters, such as the output of `openssl rand -hex 32`'),
+  DOCUMENT_KEYS: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(z.tuple([documentKey], documentKey))
+    .describe(
+      'the output of `openssl rand -hex 32`, followed by any older keys, with commas between',
+    ),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/ })
     .describe('a mail server’s address such as smtps://user:password@mail.example.com'),

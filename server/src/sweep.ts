@@ -1,7 +1,8 @@
 import type { Services } from './context';
+import { resealDocuments } from './features/documents/resealDocuments';
 import { forgetOldAnswers } from './http/idempotency';
 
-const STEPS: ((services: Services) => Promise<void>)[] = [forgetOldAnswers];
+const STEPS: ((services: Services) => Promise<void>)[] = [forgetOldAnswers, resealDocuments];
 
 /**
  * Does whatever the clock says is due. Running it again, or on several servers at once, does

@@ -1,6 +1,7 @@
 import type { Answer, Contract, EndpointName, Parsed } from '@kursiva/core/contract';
 import type { Readable } from 'node:stream';
 import type { MemberContext, RequestContext, UserContext } from '../context';
+import type { Upload } from './readUpload';
 
 export interface FileAnswer {
   name: string;
@@ -26,11 +27,15 @@ export type HandlerOf<Context, Input, Result> =
   | ((context: Context, input: Input) => Promise<Result>)
   | { prepare(context: Context, input: Input): Promise<(context: Context) => Promise<Result>> };
 
-export type Handler<Name extends EndpointName> = HandlerOf<
-  ContextFor<Name>,
-  Parsed<Name>,
-  AnswerTo<Name>
->;
+/** `beforeUpload` gets the record that the path names, and can refuse before the file is read. */
+export interface UploadHandler<Input, Result> {
+  beforeUpload(context: MemberContext, path: { id: string }): Promise<void>;
+  store(context: MemberContext, input: Input, file: Upload): Promise<Result>;
+}
+
+export type Handler<Name extends EndpointName> = Contract[Name] extends { upload: true }
+  ? UploadHandler<Parsed<Name>, AnswerTo<Name>>
+  : HandlerOf<ContextFor<Name>, Parsed<Name>, AnswerTo<Name>>;
 
 /** A handler for each endpoint of a contract table. */
 export type Routes<Table> = { [Name in keyof Table & EndpointName]: Handler<Name> };

@@ -1,5 +1,6 @@
 import { contract, type Contract, type EndpointName } from '@kursiva/core/contract';
 import { HEADERS, isWrite, type Endpoint } from '@kursiva/core/contract/endpoint';
+import { id as idField } from '@kursiva/core/contract/fields';
 import { institutionStatus } from '@kursiva/core/rules/trial';
 import { Router, type Request, type Response } from 'express';
 import { pipeline } from 'node:stream/promises';
@@ -12,13 +13,15 @@ import {
 } from '../context';
 import { inLockedTransaction } from '../db/transaction';
 import { createAuthenticator } from './authenticate';
-import type { FileAnswer, HandlerOf, Routes } from './handler';
+import type { FileAnswer, HandlerOf, Routes, UploadHandler } from './handler';
 import { answerOnce } from './idempotency';
 import { readInput } from './readInput';
+import { readUpload } from './readUpload';
 import { refuse } from './refuse';
 
 type AnyContext = RequestContext | UserContext | MemberContext;
 type AnyInput = Record<string, unknown>;
+type AnyHandler = HandlerOf<AnyContext, AnyInput, unknown>;
 type Step = (context: AnyContext) => Promise<unknown>;
 
 const VERBS = { GET: 'get', POST: 'post', PUT: 'put', PATCH: 'patch', DELETE: 'delete' } as const;
@@ -53,10 +56,14 @@ export function mountContract(services: Services, routes: Routes<Contract>): Rou
   for (const name of namesWithFixedPathsFirst()) {
     const endpoint: Endpoint = contract[name];
     // `Routes` has tied each handler to its endpoint's context and input; a loop cannot say so.
-    const handler = routes[name] as HandlerOf<AnyContext, AnyInput, unknown>;
+    const route = routes[name] as AnyHandler | UploadHandler<AnyInput, unknown>;
 
     router[VERBS[endpoint.method]](endpoint.path, async (request, response) => {
       const context = await admit(endpoint, request, response);
+      const { handler, digest } =
+        'beforeUpload' in route
+          ? await withUpload(route, context, request, response)
+          : { handler: route };
       const input = readInput(endpoint, request);
       if ('scope' in context) refuseForeignBranches(context, input);
 
@@ -66,7 +73,7 @@ export function mountContract(services: Services, routes: Routes<Contract>): Rou
           : await handler.prepare(context, input);
       const answer =
         isWrite(endpoint) && 'userId' in context
-          ? await write(context, step, request.get(HEADERS.idempotencyKey), { name, input })
+          ? await write(context, step, request.get(HEADERS.idempotencyKey), { name, input, digest })
           : await step(context);
 
       if (endpoint.answer === 'file') await sendFile(response, answer as FileAnswer);
@@ -80,6 +87,23 @@ export function mountContract(services: Services, routes: Routes<Contract>): Rou
 function namesWithFixedPathsFirst(): EndpointName[] {
   const parameters = (name: EndpointName) => contract[name].path.split(':').length;
   return (Object.keys(contract) as EndpointName[]).sort((a, b) => parameters(a) - parameters(b));
+}
+
+/** Reads the file, unless the handler refuses first, and hands it to the handler. */
+async function withUpload(
+  route: UploadHandler<AnyInput, unknown>,
+  context: AnyContext,
+  request: Request,
+  response: Response,
+): Promise<{ handler: AnyHandler; digest: string }> {
+  if (!('scope' in context)) refuse('forbidden');
+  const id = idField.safeParse(request.params.id).data ?? refuse('not_found');
+  await route.beforeUpload(context, { id });
+  const file = await readUpload(context.institution.id, request, response);
+  return {
+    handler: (inner, input) => route.store({ ...context, ...inner }, input, file),
+    digest: file.digest,
+  };
 }
 
 function refuseForeignBranches({ scope }: MemberContext, input: AnyInput): void {
