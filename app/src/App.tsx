@@ -1,6 +1,56 @@
-import '@/i18n';
+import { useFonts } from 'expo-font';
+import { useLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { keepInStep, restoreStores } from '@/api/keepInStep';
+import { OverlayProvider, ScreenBannersContext } from '@/components';
+import { StatusBanners } from '@/components/data';
+import { fontAssets } from '@/constants/fontAssets';
+import { deviceLanguage, i18n } from '@/i18n';
+import { Navigation } from '@/navigation/Navigation';
+import { RootStack } from '@/navigation/RootStack';
+import { usePreferences } from '@/store/preferences';
+
+void SplashScreen.preventAutoHideAsync();
+
+function useRestoredStores(): boolean {
+  const [restored, setRestored] = useState(false);
+  useEffect(() => void restoreStores().then(() => setRestored(true)), []);
+  useEffect(() => (restored ? keepInStep() : undefined), [restored]);
+  return restored;
+}
+
+function useChosenLanguage(): void {
+  const locales = useLocales();
+  const language = usePreferences((preferences) => preferences.language) ?? deviceLanguage(locales);
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+}
 
 export function App() {
-  return <SafeAreaProvider />;
+  const [fontsLoaded, fontError] = useFonts(fontAssets);
+  const restored = useRestoredStores();
+  useChosenLanguage();
+  if (!restored || !(fontsLoaded || fontError)) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar style="dark" />
+        <Navigation onReady={SplashScreen.hide}>
+          <OverlayProvider>
+            <ScreenBannersContext value={<StatusBanners />}>
+              <RootStack />
+            </ScreenBannersContext>
+          </OverlayProvider>
+        </Navigation>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }

@@ -135,7 +135,7 @@ function fileNameIn(disposition: string): string {
 
 export function download<Name extends FileEndpointName>(
   name: Name,
-  input: Input<Name>,
+  input: Input<Name> & object,
 ): Promise<Outcome<DownloadedFile>> {
   return send(contract[name], input, {}, async (response) => ({
     bytes: new Uint8Array(await response.arrayBuffer()),

@@ -49,18 +49,10 @@ export const en = {
   },
   languages: { tr: 'Türkçe', en: 'English' },
   offline: 'Offline',
-  offlineDetail: 'Showing saved data',
   needsConnection: 'This needs a connection.',
-  loadFailed: 'This could not be loaded',
   trialDaysLeft_one: 'Trial: {{count}} day left',
   trialDaysLeft_other: 'Trial: {{count}} days left',
   readOnly: 'Read-only',
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you entered has not been saved.',
-    confirm: 'Discard',
-    keep: 'Keep editing',
-  },
 };
 
 export const tr: typeof en = {
@@ -114,16 +106,8 @@ export const tr: typeof en = {
   },
   languages: { tr: 'Türkçe', en: 'English' },
   offline: 'Çevrimdışı',
-  offlineDetail: 'Kayıtlı veriler gösteriliyor',
   needsConnection: 'Bu işlem için bağlantı gerekir.',
-  loadFailed: 'Bilgiler yüklenemedi',
   trialDaysLeft_one: 'Deneme süresi: {{count}} gün kaldı',
   trialDaysLeft_other: 'Deneme süresi: {{count}} gün kaldı',
   readOnly: 'Salt okunur',
-  discard: {
-    title: 'Değişiklikler silinsin mi?',
-    message: 'Girdiğiniz bilgiler kaydedilmedi.',
-    confirm: 'Kaydetmeden çık',
-    keep: 'Düzenlemeye dön',
-  },
 };

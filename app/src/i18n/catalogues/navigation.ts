@@ -1,3 +1,37 @@
-export const en = {};
+export const en = {
+  menu: 'Main menu',
+  dashboard: 'Dashboard',
+  home: 'Home',
+  calendar: 'Calendar',
+  students: 'Students',
+  collections: 'Collections',
+  more: 'More',
+  makeups: 'Make-ups',
+  lessons: 'Lessons',
+  payments: 'Payments',
+  account: 'Account',
+  makeupPool: 'Make-up pool',
+  groups: 'Groups',
+  reports: 'Reports',
+  staff: 'Staff and branches',
+  settings: 'Settings',
+};
 
-export const tr: typeof en = {};
+export const tr: typeof en = {
+  menu: 'Ana menü',
+  dashboard: 'Özet',
+  home: 'Ana sayfa',
+  calendar: 'Takvim',
+  students: 'Öğrenciler',
+  collections: 'Tahsilat',
+  more: 'Diğer',
+  makeups: 'Telafiler',
+  lessons: 'Dersler',
+  payments: 'Ödemeler',
+  account: 'Hesap',
+  makeupPool: 'Telafi havuzu',
+  groups: 'Gruplar',
+  reports: 'Raporlar',
+  staff: 'Ekip ve şubeler',
+  settings: 'Ayarlar',
+};

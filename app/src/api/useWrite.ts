@@ -1,0 +1,65 @@
+import { contract, type Answer, type EndpointName, type Input } from '@kursiva/core/contract';
+import type { Endpoint } from '@kursiva/core/contract/endpoint';
+import type { Refusal } from '@kursiva/core/contract/refusal';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from '@/components';
+import { useFormat } from '@/i18n/useFormat';
+import { useOffline } from '@/store/connection';
+import { useTrialEnded } from '@/store/trial';
+import { call } from './client';
+
+/** Why this write cannot be made now. Also for a button that only leads to its form. */
+export function useDisabledReason(name: EndpointName): string | undefined {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const offline = useOffline();
+  const trialEnded = useTrialEnded();
+  const { access, afterTrial }: Endpoint = contract[name];
+  if (access === 'public') return undefined;
+  if (trialEnded && access !== 'user' && !afterTrial) return format.refusal({ code: 'trial_ended' });
+  return offline ? t('common.needsConnection') : undefined;
+}
+
+export interface Write<Name extends EndpointName> {
+  /** Gives the answer, or nothing if the write was refused or is already under way. */
+  send: (input: Input<Name>, file?: Blob) => Promise<Answer<Name> | undefined>;
+  busy: boolean;
+  disabledReason: string | undefined;
+}
+
+interface WriteOptions {
+  /** Shows a refusal beside its cause. Without it, the refusal is shown as a toast. */
+  onRefused?: (refusal: Refusal) => void;
+}
+
+export function useWrite<Name extends EndpointName>(
+  name: Name,
+  { onRefused }: WriteOptions = {},
+): Write<Name> {
+  const format = useFormat();
+  const disabledReason = useDisabledReason(name);
+  const [busy, setBusy] = useState(false);
+  const underWay = useRef(false);
+  // Kept until the write succeeds, so that a retry after a lost answer is not carried out twice.
+  const key = useRef<string>(undefined);
+
+  async function send(input: Input<Name>, file?: Blob) {
+    if (underWay.current) return undefined;
+    const idempotencyKey = key.current ?? randomUUID();
+    key.current = idempotencyKey;
+    underWay.current = true;
+    setBusy(true);
+    const outcome = await call(name, input, { idempotencyKey, file });
+    underWay.current = false;
+    setBusy(false);
+    if (outcome.ok || outcome.refusal.code === 'idempotency_conflict') key.current = undefined;
+    if (outcome.ok) return outcome.answer;
+    if (onRefused) onRefused(outcome.refusal);
+    else toast(format.refusal(outcome.refusal), 'danger');
+    return undefined;
+  }
+
+  return { send, busy, disabledReason };
+}

@@ -1,0 +1,49 @@
+import type { Page } from '@kursiva/core/contract/fields';
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PagedRead } from '@/api/usePagedRead';
+import { EmptyState, Skeleton, Stack, type EmptyStateProps } from '@/components';
+import { space } from '@/constants/theme';
+import { Loaded } from './Loaded';
+
+interface PagedListProps<Item> {
+  read: PagedRead<Page<Item>>;
+  /** Rows are recycled, so they keep no state of their own. */
+  renderItem: (item: Item, index: number) => ReactElement;
+  keyOf: (item: Item) => string;
+  /** Scrolls with the list, and stays while it loads or is empty. */
+  header?: ReactNode;
+  empty: EmptyStateProps;
+}
+
+/** A long list with all its states. It fills a `<Screen scroll={false} flush>`. */
+export function PagedList<Item>({ read, renderItem, keyOf, header, empty }: PagedListProps<Item>) {
+  // A list that is out of sight has no height in a browser, and would load every page.
+  const focused = useIsFocused();
+  return (
+    <FlashList
+      data={read.data?.items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={header ? <Stack style={styles.row}>{header}</Stack> : null}
+      ListEmptyComponent={
+        <View style={styles.row}>
+          <Loaded read={read}>{() => <EmptyState {...empty} />}</Loaded>
+        </View>
+      }
+      ListFooterComponent={<View style={styles.row}>{read.loadingMore && <Skeleton rows={1} />}</View>}
+      onEndReached={focused ? read.loadMore : undefined}
+      onEndReachedThreshold={1.5}
+      onRefresh={read.refresh}
+      refreshing={read.refreshing}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.gutter, paddingBottom: space.gap },
+});

@@ -1,0 +1,38 @@
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components';
+import { useFormat } from '@/i18n/useFormat';
+import { useOffline } from '@/store/connection';
+import { useSession } from '@/store/session';
+import { useTrialDaysLeft, useTrialEnded } from '@/store/trial';
+
+/** What every screen shows under its title. */
+export function StatusBanners() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const offline = useOffline();
+  const trialEnded = useTrialEnded();
+  const contactEmail = useSession((session) => session.account?.service.contactEmail);
+  return (
+    <>
+      {offline && <Notice tone="warning" icon="cloud-offline" title={t('common.offline')} />}
+      {trialEnded && (
+        <Notice
+          tone="warning"
+          icon="lock-closed"
+          title={format.refusal({ code: 'trial_ended' })}
+          text={`${t('common.readOnly')} · ${contactEmail}`}
+          onPress={() => openURL(`mailto:${contactEmail}`)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The days left. It draws nothing outside a running trial. */
+export function TrialBanner() {
+  const { t } = useTranslation();
+  const count = useTrialDaysLeft();
+  if (!count) return null;
+  return <Notice tone="accent" icon="hourglass-outline" title={t('common.trialDaysLeft', { count })} />;
+}

@@ -1,0 +1,27 @@
+import type { Input } from '@kursiva/core/contract';
+import { isStaff } from '@kursiva/core/contract/endpoint';
+import type { Branch, Teacher } from '@kursiva/core/contract/institution';
+import { usePagedRead } from '@/api/usePagedRead';
+import { skip } from '@/api/useRead';
+import { usePreferences } from '@/store/preferences';
+import { useMembership } from '@/store/session';
+
+/** Every branch of a staff member or a teacher. Undefined until they have loaded. */
+export function useBranches(): Branch[] | undefined {
+  const { role } = useMembership();
+  const input = isStaff(role) || role === 'teacher' ? {} : skip;
+  return usePagedRead('listBranches', input, { all: true }).data?.items;
+}
+
+/** Every teacher that staff may see. Undefined until they have loaded. */
+export function useTeachers(filter: Input<'listTeachers'> = {}): Teacher[] | undefined {
+  const { role } = useMembership();
+  return usePagedRead('listTeachers', isStaff(role) ? filter : skip, { all: true }).data?.items;
+}
+
+/** The branch that staff filter every screen by. Undefined stands for all of theirs. */
+export function useBranchId(): string | undefined {
+  const { role, branchIds } = useMembership();
+  const chosen = usePreferences((preferences) => preferences.branchId);
+  return chosen && (role === 'owner' || branchIds.includes(chosen)) ? chosen : undefined;
+}
