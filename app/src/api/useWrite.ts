@@ -1,7 +1,7 @@
 import { contract, type Answer, type EndpointName, type Input } from '@kursiva/core/contract';
 import type { Endpoint } from '@kursiva/core/contract/endpoint';
 import type { Refusal } from '@kursiva/core/contract/refusal';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components';
@@ -18,9 +18,13 @@ export function useDisabledReason(name: EndpointName): string | undefined {
   const trialEnded = useTrialEnded();
   const { access, afterTrial }: Endpoint = contract[name];
   if (access === 'public') return undefined;
-  if (trialEnded && access !== 'user' && !afterTrial) return format.refusal({ code: 'trial_ended' });
+  if (trialEnded && access !== 'user' && !afterTrial)
+    return format.refusal({ code: 'trial_ended' });
   return offline ? t('common.needsConnection') : undefined;
 }
+
+/** Not a UUID, which browsers make only for pages served over HTTPS. */
+const newKey = () => getRandomValues(new Uint32Array(4)).join('-');
 
 export interface Write<Name extends EndpointName> {
   /** Gives the answer, or nothing if the write was refused or is already under way. */
@@ -47,7 +51,7 @@ export function useWrite<Name extends EndpointName>(
 
   async function send(input: Input<Name>, file?: Blob) {
     if (underWay.current) return undefined;
-    const idempotencyKey = key.current ?? randomUUID();
+    const idempotencyKey = key.current ?? newKey();
     key.current = idempotencyKey;
     underWay.current = true;
     setBusy(true);

@@ -17,7 +17,12 @@ enableScreens();
 
 const THEME = {
   ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: colors.ink, background: colors.page, border: colors.rule },
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.ink,
+    background: colors.page,
+    border: colors.rule,
+  },
 };
 
 interface NavigationProps {

@@ -44,7 +44,11 @@ export function RoleTabs() {
             title: t(item.label),
             tabBarAccessibilityLabel: t(item.label),
             tabBarIcon: ({ focused }) => (
-              <Icon name={focused ? item.chosenIcon : item.icon} size={23} tone={focused ? 'ink' : 'secondary'} />
+              <Icon
+                name={focused ? item.chosenIcon : item.icon}
+                size={23}
+                tone={focused ? 'ink' : 'secondary'}
+              />
             ),
           }}
         />

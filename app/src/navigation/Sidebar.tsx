@@ -30,7 +30,11 @@ export function Sidebar() {
     if (!isSection(name)) return navigation.navigate('Tabs', { screen: name }, { pop: true });
     if (!isOverTabs) return navigation.dispatch(CommonActions.navigate(name));
     navigation.dispatch((stack) =>
-      CommonActions.reset({ ...stack, index: 1, routes: [...stack.routes.slice(0, 1), { key: name, name }] }),
+      CommonActions.reset({
+        ...stack,
+        index: 1,
+        routes: [...stack.routes.slice(0, 1), { key: name, name }],
+      }),
     );
   }
 
@@ -72,7 +76,13 @@ export function Sidebar() {
 
 const styles = StyleSheet.create({
   sidebar: { borderRightWidth: 1, borderRightColor: colors.rule, backgroundColor: colors.page },
-  content: { width: 232, flexGrow: 1, gap: 24, paddingHorizontal: space.card, paddingVertical: space.section },
+  content: {
+    width: 232,
+    flexGrow: 1,
+    gap: 24,
+    paddingHorizontal: space.card,
+    paddingVertical: space.section,
+  },
   words: { paddingHorizontal: space.card },
   menu: { flexGrow: 1 },
   item: {

@@ -33,7 +33,9 @@ export function PagedList<Item>({ read, renderItem, keyOf, header, empty }: Page
           <Loaded read={read}>{() => <EmptyState {...empty} />}</Loaded>
         </View>
       }
-      ListFooterComponent={<View style={styles.row}>{read.loadingMore && <Skeleton rows={1} />}</View>}
+      ListFooterComponent={
+        <View style={styles.row}>{read.loadingMore && <Skeleton rows={1} />}</View>
+      }
       onEndReached={focused ? read.loadMore : undefined}
       onEndReachedThreshold={1.5}
       onRefresh={read.refresh}

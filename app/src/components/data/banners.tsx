@@ -34,5 +34,7 @@ export function TrialBanner() {
   const { t } = useTranslation();
   const count = useTrialDaysLeft();
   if (!count) return null;
-  return <Notice tone="accent" icon="hourglass-outline" title={t('common.trialDaysLeft', { count })} />;
+  return (
+    <Notice tone="accent" icon="hourglass-outline" title={t('common.trialDaysLeft', { count })} />
+  );
 }

@@ -16,7 +16,10 @@ export function SubmitButton<Values extends FieldValues>({
   ...button
 }: SubmitButtonProps<Values>) {
   const { t } = useTranslation();
-  const notice: FieldError | undefined = get(useFormState({ control: form.control }), `errors.${NOTICE}`);
+  const notice: FieldError | undefined = get(
+    useFormState({ control: form.control }),
+    `errors.${NOTICE}`,
+  );
   return (
     <>
       {notice && <Notice tone="danger" text={notice.message} />}

@@ -27,7 +27,10 @@ export function checkDraft<Name extends EndpointName>(
 }
 
 /** For a check or a preview while the user is still choosing: the input once it is valid. */
-export function validInput<Name extends EndpointName>(name: Name, draft: Draft<Name>): Input<Name> | Skip {
+export function validInput<Name extends EndpointName>(
+  name: Name,
+  draft: Draft<Name>,
+): Input<Name> | Skip {
   const checked = checkDraft(name, draft);
   return 'input' in checked ? checked.input : skip;
 }

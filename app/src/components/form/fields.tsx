@@ -49,16 +49,32 @@ export function useField<Values extends FieldValues, Name extends Path<Values>>(
   return { value, onChange, error };
 }
 
-export function FormText<Values extends FieldValues>({ form, name, ...props }: Bound<Values, TextFieldProps>) {
+export function FormText<Values extends FieldValues>({
+  form,
+  name,
+  ...props
+}: Bound<Values, TextFieldProps>) {
   return <TextField {...useShownController(form, name)} {...props} />;
 }
 
 export function FormPhone<Values extends FieldValues>(props: Bound<Values, TextFieldProps>) {
-  return <FormText inputMode="tel" autoComplete="off" placeholder="05xx xxx xx xx" icon="call-outline" {...props} />;
+  return (
+    <FormText
+      inputMode="tel"
+      autoComplete="off"
+      placeholder="05xx xxx xx xx"
+      icon="call-outline"
+      {...props}
+    />
+  );
 }
 
 /** Holds the typed text. Under a name that ends in `Kurus`, it is sent as kuruş. */
-export function FormAmount<Values extends FieldValues>({ form, name, ...props }: Bound<Values, AmountFieldProps>) {
+export function FormAmount<Values extends FieldValues>({
+  form,
+  name,
+  ...props
+}: Bound<Values, AmountFieldProps>) {
   return <AmountField {...useShownController(form, name)} {...props} />;
 }
 
@@ -91,21 +107,39 @@ export function FormDate<Values extends FieldValues>({
   ...props
 }: Bound<Values, DateFieldProps & { optional?: boolean }>) {
   const field = useField(form, name);
-  return <DateField {...field} onClear={optional ? () => field.onChange(null) : undefined} {...props} />;
+  return (
+    <DateField {...field} onClear={optional ? () => field.onChange(null) : undefined} {...props} />
+  );
 }
 
-export function FormTime<Values extends FieldValues>({ form, name, ...props }: Bound<Values, DateFieldProps>) {
+export function FormTime<Values extends FieldValues>({
+  form,
+  name,
+  ...props
+}: Bound<Values, DateFieldProps>) {
   return <TimeField {...useField(form, name)} {...props} />;
 }
 
-export function FormDateTime<Values extends FieldValues>({ form, name, ...props }: Bound<Values, DateFieldProps>) {
+export function FormDateTime<Values extends FieldValues>({
+  form,
+  name,
+  ...props
+}: Bound<Values, DateFieldProps>) {
   return <DateTimeField {...useField(form, name)} {...props} />;
 }
 
-export function FormStepper<Values extends FieldValues>({ form, name, ...props }: Bound<Values, StepperProps>) {
+export function FormStepper<Values extends FieldValues>({
+  form,
+  name,
+  ...props
+}: Bound<Values, StepperProps>) {
   return <Stepper {...useField(form, name)} {...props} />;
 }
 
-export function FormSwitch<Values extends FieldValues>({ form, name, ...props }: Bound<Values, ToggleProps>) {
+export function FormSwitch<Values extends FieldValues>({
+  form,
+  name,
+  ...props
+}: Bound<Values, ToggleProps>) {
   return <SwitchRow {...useField(form, name)} {...props} />;
 }

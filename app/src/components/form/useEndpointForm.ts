@@ -26,8 +26,10 @@ interface FormOptions<Name extends EndpointName, Values> {
   onRefused?: (refusal: Refusal) => boolean;
 }
 
-export interface EndpointForm<Values extends FieldValues>
-  extends Pick<UseFormReturn<Values>, 'control' | 'getValues' | 'setValue' | 'clearErrors'> {
+export interface EndpointForm<Values extends FieldValues> extends Pick<
+  UseFormReturn<Values>,
+  'control' | 'getValues' | 'setValue' | 'clearErrors'
+> {
   submit: () => void;
   busy: boolean;
   disabledReason: string | undefined;
@@ -54,17 +56,18 @@ export function useEndpointForm<Name extends EndpointName, Values extends FieldV
       error: { type: refusal.code, message: format.refusal(refusal) },
     }));
 
-  const { control, getValues, setValue, setError, clearErrors, handleSubmit, reset } = useForm<Values>({
-    values,
-    resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
-    resolver(typed) {
-      const checked = check(typed);
-      if ('input' in checked) return { values: typed, errors: {} };
-      const errors: FieldErrors<Values> = {};
-      for (const { place, error } of errorsFor(checked.fields)) set(errors, place, error);
-      return { values: {}, errors };
-    },
-  });
+  const { control, getValues, setValue, setError, clearErrors, handleSubmit, reset } =
+    useForm<Values>({
+      values,
+      resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
+      resolver(typed) {
+        const checked = check(typed);
+        if ('input' in checked) return { values: typed, errors: {} };
+        const errors: FieldErrors<Values> = {};
+        for (const { place, error } of errorsFor(checked.fields)) set(errors, place, error);
+        return { values: {}, errors };
+      },
+    });
 
   const { send, busy, disabledReason } = useWrite(name, {
     onRefused(refusal) {
