@@ -1,5 +1,6 @@
-import type { Ref } from 'react';
+import type { KeyboardEvent, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -15,12 +16,24 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   ref?: Ref<View>;
 }
 
+/** In a browser only buttons answer the space bar by themselves; switches and choices must too. */
+const PRESSED_BY_SPACE = Platform.select<object>({
+  web: {
+    onKeyDown(event: KeyboardEvent<HTMLElement>) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      event.currentTarget.click();
+    },
+  },
+});
+
 /** The base of every control: a button that dims under the finger and shows keyboard focus. */
 export function Touchable({ role = 'button', style, ...rest }: TouchableProps) {
   return (
     <Pressable
       role={role}
       style={({ pressed }) => [styles.focusRing, style, pressed && styles.pressed]}
+      {...(role !== 'button' && PRESSED_BY_SPACE)}
       {...rest}
     />
   );

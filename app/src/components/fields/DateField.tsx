@@ -1,4 +1,4 @@
-import { dateOf, timeOf } from '@kursiva/core/rules/dates';
+import { timeOf } from '@kursiva/core/rules/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -82,6 +82,6 @@ export function TimeField(props: Omit<DateFieldProps, 'min' | 'max'>) {
 
 export function DateTimeField(props: DateFieldProps) {
   const format = useFormat();
-  const display = (value: string) => `${format.date(dateOf(value))}, ${timeOf(value)}`;
+  const display = (value: string) => `${format.date(value)}, ${timeOf(value)}`;
   return <WallClockField mode="datetime" display={display} {...props} />;
 }

@@ -40,6 +40,7 @@ export interface Choices<Value> {
 }
 
 interface OptionListProps<Value> extends Choices<Value> {
+  id: string;
   title: string;
   /** Where the control that opened the list stands in the window. */
   anchor: LayoutRectangle | null;
@@ -76,6 +77,7 @@ function usePanelPlace(anchor: LayoutRectangle | null, searchable: boolean): Vie
 
 /** The open state of a select: the picker's modal list, dressed as one of our own overlays. */
 export function OptionList<Value>({
+  id,
   title,
   anchor,
   options,
@@ -149,6 +151,7 @@ export function OptionList<Value>({
       closeIconContainerStyle={[StyleSheet.absoluteFill, styles.backdrop]}
       CloseIconComponent={() => <View />}
       flatListProps={{
+        id,
         style: [styles.panel, place],
         contentContainerStyle: {
           paddingBottom: space.small + (isWide ? 0 : insets.bottom + space.small),

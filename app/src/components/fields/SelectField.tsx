@@ -1,4 +1,4 @@
-import { useRef, useState, type RefObject } from 'react';
+import { useId, useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type LayoutRectangle, type View } from 'react-native';
 
@@ -25,6 +25,7 @@ function useSelect<Value>(
 ) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const listId = useId();
   const [open, setOpen] = useState<{ anchor: LayoutRectangle | null } | null>(null);
   const [lastPicked, setLastPicked] = useState<SelectOption<Value>>();
   const chosen = [...choices.options, lastPicked].find((option) => option?.value === choices.value);
@@ -56,12 +57,20 @@ function useSelect<Value>(
       role: 'combobox',
       'aria-label': label,
       'aria-expanded': open !== null,
+      'aria-controls': open ? listId : undefined,
       accessibilityValue: { text },
       disabled,
       onPress: show,
     } as const,
     list: open && (
-      <OptionList {...choices} title={label} anchor={open.anchor} onPick={pick} onClose={close} />
+      <OptionList
+        {...choices}
+        id={listId}
+        title={label}
+        anchor={open.anchor}
+        onPick={pick}
+        onClose={close}
+      />
     ),
   };
 }

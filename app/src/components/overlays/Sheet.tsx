@@ -68,6 +68,9 @@ export function Sheet({ visible = true, dirty = false, onClose, children, ...hea
             maxDynamicContentSize={window.height - insets.top - space.section}
             enablePanDownToClose={!dirty}
             enableContentPanningGesture={false}
+            // Room for over-dragging would be scrolled into view when a browser moves the focus.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             keyboardBlurBehavior="restore"
             backgroundComponent={Background}
             handleComponent={Handle}

@@ -41,6 +41,6 @@ export const tr: typeof en = {
   discardTitle: 'Değişiklikler silinsin mi?',
   discardMessage: 'Girdiğiniz bilgiler kaydedilmedi.',
   discard: 'Sil',
-  keepEditing: 'Düzenlemeye dön',
+  keepEditing: 'Forma dön',
   pickerLocale: 'tr-TR',
 };
