@@ -49,6 +49,18 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_identifier" UNIQUE("identifier")
 );
 --> statement-breakpoint
+CREATE TABLE "charge_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "charge_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"charge_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"part_id" uuid,
+	"amount_kurus" bigint,
+	"void_cause" text,
+	"reason" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	"user_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "charges" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"institution_id" uuid NOT NULL,
@@ -56,13 +68,31 @@ CREATE TABLE "charges" (
 	"student_id" uuid NOT NULL,
 	"plan_id" uuid,
 	"key" text,
+	"monthly_group_id" uuid,
+	"origin" jsonb NOT NULL,
+	"line_id" uuid GENERATED ALWAYS AS (case when origin ->> 'kind' = 'lesson' and voided_at is null then plan_id else id end) STORED NOT NULL,
 	"amount_kurus" bigint NOT NULL,
 	"paid_kurus" bigint DEFAULT 0 NOT NULL,
 	"due_date" date NOT NULL,
 	"voided_at" timestamp (3) with time zone,
+	"void_cause" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"created_by" uuid,
 	CONSTRAINT "one_charge_per_key" UNIQUE("plan_id","key"),
-	CONSTRAINT "never_overpaid" CHECK ("charges"."paid_kurus" between 0 and "charges"."amount_kurus")
+	CONSTRAINT "never_overpaid" CHECK ("charges"."paid_kurus" between 0 and "charges"."amount_kurus"),
+	CONSTRAINT "void_holds_no_money" CHECK ("charges"."voided_at" is null or "charges"."paid_kurus" = 0)
+);
+--> statement-breakpoint
+CREATE TABLE "place_plans" (
+	"lesson_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"plan_id" uuid,
+	"settled_as" text,
+	"counted_at" timestamp (3) with time zone,
+	"free" boolean DEFAULT false NOT NULL,
+	"uncovered" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "place_plans_key" PRIMARY KEY("lesson_id","student_id")
 );
 --> statement-breakpoint
 CREATE TABLE "plans" (
@@ -76,7 +106,11 @@ CREATE TABLE "plans" (
 	"package_size" integer,
 	"instalments" integer NOT NULL,
 	"first_due" date NOT NULL,
+	"first_month_kurus" bigint,
+	"last_package" integer,
+	"next_month_on" date,
 	"ended_on" date,
+	"removed" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -247,6 +281,55 @@ CREATE TABLE "places" (
 	CONSTRAINT "places_key" PRIMARY KEY("lesson_id","student_id")
 );
 --> statement-breakpoint
+CREATE TABLE "pay_back_sources" (
+	"pay_back_id" uuid NOT NULL,
+	"part_id" uuid NOT NULL,
+	"amount_kurus" bigint NOT NULL,
+	CONSTRAINT "pay_back_sources_key" PRIMARY KEY("pay_back_id","part_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pay_backs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"method" text NOT NULL,
+	"note" text,
+	"paid_on" date NOT NULL,
+	"paid_at" timestamp (3) with time zone NOT NULL,
+	"paid_by" uuid,
+	"undone_at" timestamp (3) with time zone,
+	"undone_by" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "payment_parts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"charge_ids" uuid[] NOT NULL,
+	"amount_kurus" bigint NOT NULL,
+	"credit_kurus" bigint DEFAULT 0 NOT NULL,
+	"received_on" date,
+	"reversed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "credit_in_range" CHECK ("payment_parts"."credit_kurus" between 0 and "payment_parts"."amount_kurus")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"amount_kurus" bigint NOT NULL,
+	"method" text NOT NULL,
+	"status" text NOT NULL,
+	"gateway_ref" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"created_by" uuid,
+	"received_at" timestamp (3) with time zone,
+	"reversed_at" timestamp (3) with time zone,
+	"reversed_by" uuid,
+	"reversal_reason" text
+);
+--> statement-breakpoint
 CREATE TABLE "answered_requests" (
 	"key_hash" "bytea" PRIMARY KEY NOT NULL,
 	"request_hash" "bytea" NOT NULL,
@@ -285,10 +368,17 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_membership_id_memberships_
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charge_events" ADD CONSTRAINT "charge_events_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charge_events" ADD CONSTRAINT "charge_events_part_id_payment_parts_id_fk" FOREIGN KEY ("part_id") REFERENCES "public"."payment_parts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charge_events" ADD CONSTRAINT "charge_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "place_plans" ADD CONSTRAINT "place_plans_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "place_plans" ADD CONSTRAINT "place_plans_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "place_plans" ADD CONSTRAINT "place_plans_place" FOREIGN KEY ("lesson_id","student_id") REFERENCES "public"."places"("lesson_id","student_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -330,6 +420,19 @@ ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_proposed_room_id_rooms_i
 ALTER TABLE "places" ADD CONSTRAINT "places_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_marked_by_users_id_fk" FOREIGN KEY ("marked_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_back_sources" ADD CONSTRAINT "pay_back_sources_pay_back_id_pay_backs_id_fk" FOREIGN KEY ("pay_back_id") REFERENCES "public"."pay_backs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_back_sources" ADD CONSTRAINT "pay_back_sources_part_id_payment_parts_id_fk" FOREIGN KEY ("part_id") REFERENCES "public"."payment_parts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_backs" ADD CONSTRAINT "pay_backs_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_backs" ADD CONSTRAINT "pay_backs_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_backs" ADD CONSTRAINT "pay_backs_paid_by_users_id_fk" FOREIGN KEY ("paid_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_backs" ADD CONSTRAINT "pay_backs_undone_by_users_id_fk" FOREIGN KEY ("undone_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_parts" ADD CONSTRAINT "payment_parts_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_parts" ADD CONSTRAINT "payment_parts_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_parts" ADD CONSTRAINT "payment_parts_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_parts" ADD CONSTRAINT "payment_parts_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_reversed_by_users_id_fk" FOREIGN KEY ("reversed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_parent_id_parents_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."parents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parents" ADD CONSTRAINT "parents_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -343,8 +446,17 @@ CREATE INDEX "memberships_by_role" ON "memberships" USING btree ("institution_id
 CREATE INDEX "memberships_by_person" ON "memberships" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_expiry" ON "sign_ins" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "charge_events_by_charge" ON "charge_events" USING btree ("charge_id");--> statement-breakpoint
+CREATE INDEX "charge_events_by_part" ON "charge_events" USING btree ("part_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_charge_per_group_month" ON "charges" USING btree ("student_id","monthly_group_id","key") WHERE "charges"."monthly_group_id" is not null;--> statement-breakpoint
 CREATE INDEX "charges_by_student" ON "charges" USING btree ("student_id","due_date");--> statement-breakpoint
+CREATE INDEX "charges_by_due_date" ON "charges" USING btree ("institution_id","due_date","line_id");--> statement-breakpoint
+CREATE INDEX "charges_unpaid" ON "charges" USING btree ("institution_id","due_date","line_id") WHERE "charges"."voided_at" is null and "charges"."paid_kurus" < "charges"."amount_kurus";--> statement-breakpoint
+CREATE INDEX "charges_unpaid_by_student" ON "charges" USING btree ("student_id","due_date") WHERE "charges"."voided_at" is null and "charges"."paid_kurus" < "charges"."amount_kurus";--> statement-breakpoint
+CREATE INDEX "place_plans_by_plan" ON "place_plans" USING btree ("plan_id","counted_at");--> statement-breakpoint
+CREATE INDEX "place_plans_unbilled" ON "place_plans" USING btree ("institution_id","free","counted_at") WHERE "place_plans"."counted_at" is not null and ("place_plans"."plan_id" is null or "place_plans"."uncovered");--> statement-breakpoint
 CREATE INDEX "plans_by_student" ON "plans" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "plans_by_next_month" ON "plans" USING btree ("institution_id","next_month_on");--> statement-breakpoint
 CREATE INDEX "absences_by_teacher" ON "absences" USING btree ("teacher_id","last_day");--> statement-breakpoint
 CREATE INDEX "closed_day_lessons_by_day" ON "closed_day_lessons" USING btree ("closed_day_id");--> statement-breakpoint
 CREATE INDEX "closed_days_by_date" ON "closed_days" USING btree ("institution_id","last_day");--> statement-breakpoint
@@ -368,6 +480,29 @@ CREATE INDEX "makeup_items_by_age" ON "makeup_items" USING btree ("institution_i
 CREATE INDEX "makeup_items_by_student" ON "makeup_items" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "makeup_items_by_new_lesson" ON "makeup_items" USING btree ("new_lesson_id");--> statement-breakpoint
 CREATE INDEX "places_by_student" ON "places" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "pay_back_sources_by_part" ON "pay_back_sources" USING btree ("part_id");--> statement-breakpoint
+CREATE INDEX "pay_backs_by_day" ON "pay_backs" USING btree ("institution_id","paid_on");--> statement-breakpoint
+CREATE INDEX "pay_backs_by_student" ON "pay_backs" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "payment_parts_by_payment" ON "payment_parts" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "payment_parts_by_day" ON "payment_parts" USING btree ("institution_id","received_on");--> statement-breakpoint
+CREATE INDEX "payment_parts_by_student" ON "payment_parts" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "payment_parts_with_credit" ON "payment_parts" USING btree ("institution_id","student_id") WHERE "payment_parts"."credit_kurus" > 0;--> statement-breakpoint
+CREATE INDEX "payments_by_time" ON "payments" USING btree ("institution_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "payments_under_way" ON "payments" USING btree ("institution_id","created_at") WHERE "payments"."status" = 'initiated';--> statement-breakpoint
 CREATE INDEX "answered_requests_by_age" ON "answered_requests" USING btree ("answered_at");--> statement-breakpoint
 CREATE INDEX "parent_links_by_student" ON "parent_links" USING btree ("student_id");--> statement-breakpoint
-CREATE INDEX "students_by_name" ON "students" USING btree ("institution_id","active","name","id");
+CREATE INDEX "students_by_name" ON "students" USING btree ("institution_id","active","name","id");--> statement-breakpoint
+CREATE VIEW "public"."takings" AS (
+  select 'payment' as kind, part.payment_id as id, part.id as part_id, part.institution_id,
+    part.branch_id, part.student_id, part.received_on as day, payment.received_at as at,
+    payment.created_by as user_id, payment.method, part.amount_kurus as kurus, part.reversed as struck
+  from payment_parts part left join payments payment on payment.id = part.payment_id
+  where part.received_on is not null
+  union all
+  select 'pay_back', back.id, part.id, back.institution_id,
+    part.branch_id, back.student_id, back.paid_on, back.paid_at,
+    back.paid_by, back.method, -source.amount_kurus, back.undone_at is not null
+  from pay_backs back
+  join pay_back_sources source on source.pay_back_id = back.id
+  join payment_parts part on part.id = source.part_id
+);
