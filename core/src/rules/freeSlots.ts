@@ -5,19 +5,23 @@ const STARTS_A_DAY = DAY_MINUTES / GRID_MINUTES;
 const MOST_OFFERS_A_DAY = 2;
 const LEAST_MINUTES_APART = 120;
 
-/** One lesson that a slot has to hold, on its own day and with its own people. */
-export interface Occurrence {
-  day: number;
+/** One of the lessons that a slot has to hold; `week` counts from the first. */
+interface WeeklyLesson {
+  week: number;
   durationMin: number;
   people: readonly Diary[];
 }
 
+type Occurrence = WeeklyLesson & { day: number };
+
 /** Times are wall-clock minutes and days are day numbers, as in `spans`. */
 export interface SlotSearch {
   /** The days on which the lesson, or the first of a series, may be. */
-  days: readonly number[];
-  /** The lessons that starting on this day would make; none rules the day out. */
-  occurrencesFrom(day: number): readonly Occurrence[];
+  firstDay: number;
+  lastDay: number;
+  lessons: readonly WeeklyLesson[];
+  /** Lessons that would land after this day are not held. */
+  finalDay: number;
   wanted: number;
   notBefore: number;
   /** Minutes since midnight. */
@@ -55,11 +59,16 @@ function clearStarts(
 const follows = (earlier: Span, later: Span) =>
   later.from >= earlier.to && later.from - earlier.to < GRID_MINUTES;
 
+/** By time of day alone. */
+const minutesApart = (a: number, b: number) => Math.abs((a % DAY_MINUTES) - (b % DAY_MINUTES));
+
 /** A lower rank is a better slot; its parts count from the left. */
 type RankedSlot = Slot & { rank: number[] };
 
 function slotsOn(day: number, search: SlotSearch): RankedSlot[] {
-  const occurrences = search.occurrencesFrom(day);
+  const occurrences = search.lessons
+    .map((lesson) => ({ ...lesson, day: day + lesson.week * 7 }))
+    .filter((lesson) => lesson.day <= search.finalDay);
   const [first] = occurrences;
   if (!first) return [];
 
@@ -89,7 +98,7 @@ function slotsOn(day: number, search: SlotSearch): RankedSlot[] {
       taught.some((lesson) => follows(lesson, span) || follows(span, lesson)) ? 0 : 1,
       room === search.rooms[0] ? 0 : 1,
       Math.abs(day - dayAt(search.wanted)),
-      Math.abs((start % DAY_MINUTES) - (search.wanted % DAY_MINUTES)),
+      minutesApart(start, search.wanted),
     ];
     slots.push({ start, room: room?.name ?? null, rank });
   }
@@ -106,14 +115,19 @@ function byRank(a: RankedSlot, b: RankedSlot): number {
  * the preferred room and near the wanted time. Offers are spread out, so that each is a real choice.
  */
 export function bestFreeSlots(search: SlotSearch, most: number): Slot[] {
+  const slots: RankedSlot[] = [];
+  for (let day = search.firstDay; day <= search.lastDay; day += 1)
+    slots.push(...slotsOn(day, search));
+
+  // The same weekday and hour a week later is no new choice.
   const offers: Slot[] = [];
-  for (const { start, room } of search.days.flatMap((day) => slotsOn(day, search)).sort(byRank)) {
+  for (const { start, room } of slots.sort(byRank)) {
     if (offers.length === most) break;
-    const sameDay = offers.filter((offer) => dayAt(offer.start) === dayAt(start));
-    const standsApart = sameDay.every(
-      (offer) => Math.abs(offer.start - start) >= LEAST_MINUTES_APART,
+    const sameWeekday = offers.filter((offer) => (dayAt(offer.start) - dayAt(start)) % 7 === 0);
+    const standsApart = sameWeekday.every(
+      (offer) => minutesApart(offer.start, start) >= LEAST_MINUTES_APART,
     );
-    if (sameDay.length < MOST_OFFERS_A_DAY && standsApart) offers.push({ start, room });
+    if (sameWeekday.length < MOST_OFFERS_A_DAY && standsApart) offers.push({ start, room });
   }
   return offers;
 }
