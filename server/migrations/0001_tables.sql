@@ -281,6 +281,59 @@ CREATE TABLE "places" (
 	CONSTRAINT "places_key" PRIMARY KEY("lesson_id","student_id")
 );
 --> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notifications_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"membership_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"count" integer DEFAULT 1 NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"student_id" uuid,
+	"lesson_id" uuid,
+	"start" timestamp (3) with time zone,
+	"charge_id" uuid,
+	"due_date" date,
+	"payment_id" uuid,
+	"amount_kurus" bigint,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sms_charges" (
+	"message_id" uuid NOT NULL,
+	"charge_id" uuid NOT NULL,
+	CONSTRAINT "sms_charges_key" PRIMARY KEY("message_id","charge_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sms_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "sms_messages_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"institution_id" uuid NOT NULL,
+	"branch_ids" uuid[] NOT NULL,
+	"student_ids" uuid[] NOT NULL,
+	"parent_id" uuid,
+	"phone" text NOT NULL,
+	"kind" text NOT NULL,
+	"topic" text NOT NULL,
+	"known_starts" jsonb,
+	"invitation_id" uuid,
+	"body" text NOT NULL,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"failure" text,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"next_try_at" timestamp (3) with time zone,
+	"claimed_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sms_usage" (
+	"institution_id" uuid PRIMARY KEY NOT NULL,
+	"day" date NOT NULL,
+	"sent" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "pay_back_sources" (
 	"pay_back_id" uuid NOT NULL,
 	"part_id" uuid NOT NULL,
@@ -328,6 +381,25 @@ CREATE TABLE "payments" (
 	"reversed_at" timestamp (3) with time zone,
 	"reversed_by" uuid,
 	"reversal_reason" text
+);
+--> statement-breakpoint
+CREATE TABLE "given_reminders" (
+	"institution_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"occasion" text NOT NULL,
+	"given_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "given_reminders_key" PRIMARY KEY("subject_id","recipient_id","occasion")
+);
+--> statement-breakpoint
+CREATE TABLE "reminder_settings" (
+	"institution_id" uuid PRIMARY KEY NOT NULL,
+	"lesson_reminders" boolean NOT NULL,
+	"hours_before_lesson" integer NOT NULL,
+	"due_reminders" boolean NOT NULL,
+	"days_before_due" integer NOT NULL,
+	"overdue_reminders" boolean NOT NULL,
+	"days_after_due" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "answered_requests" (
@@ -420,6 +492,14 @@ ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_proposed_room_id_rooms_i
 ALTER TABLE "places" ADD CONSTRAINT "places_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_marked_by_users_id_fk" FOREIGN KEY ("marked_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sms_charges" ADD CONSTRAINT "sms_charges_message_id_sms_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."sms_messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sms_charges" ADD CONSTRAINT "sms_charges_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sms_messages" ADD CONSTRAINT "sms_messages_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sms_messages" ADD CONSTRAINT "sms_messages_parent_id_parents_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."parents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sms_usage" ADD CONSTRAINT "sms_usage_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_back_sources" ADD CONSTRAINT "pay_back_sources_pay_back_id_pay_backs_id_fk" FOREIGN KEY ("pay_back_id") REFERENCES "public"."pay_backs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_back_sources" ADD CONSTRAINT "pay_back_sources_part_id_payment_parts_id_fk" FOREIGN KEY ("part_id") REFERENCES "public"."payment_parts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_backs" ADD CONSTRAINT "pay_backs_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -433,6 +513,8 @@ ALTER TABLE "payment_parts" ADD CONSTRAINT "payment_parts_student_id_students_id
 ALTER TABLE "payments" ADD CONSTRAINT "payments_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_reversed_by_users_id_fk" FOREIGN KEY ("reversed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "given_reminders" ADD CONSTRAINT "given_reminders_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminder_settings" ADD CONSTRAINT "reminder_settings_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_parent_id_parents_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."parents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parents" ADD CONSTRAINT "parents_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -480,6 +562,18 @@ CREATE INDEX "makeup_items_by_age" ON "makeup_items" USING btree ("institution_i
 CREATE INDEX "makeup_items_by_student" ON "makeup_items" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "makeup_items_by_new_lesson" ON "makeup_items" USING btree ("new_lesson_id");--> statement-breakpoint
 CREATE INDEX "places_by_student" ON "places" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "notifications_by_age" ON "notifications" USING btree ("membership_id","position");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("membership_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "notifications_by_student" ON "notifications" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "notifications_by_lesson" ON "notifications" USING btree ("lesson_id") WHERE "notifications"."lesson_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_by_payment" ON "notifications" USING btree ("payment_id") WHERE "notifications"."payment_id" is not null;--> statement-breakpoint
+CREATE INDEX "sms_charges_by_charge" ON "sms_charges" USING btree ("charge_id");--> statement-breakpoint
+CREATE INDEX "sms_by_age" ON "sms_messages" USING btree ("institution_id","position");--> statement-breakpoint
+CREATE INDEX "sms_by_status" ON "sms_messages" USING btree ("institution_id","status","position");--> statement-breakpoint
+CREATE INDEX "sms_by_parent" ON "sms_messages" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "sms_by_student" ON "sms_messages" USING gin ("student_ids");--> statement-breakpoint
+CREATE INDEX "sms_waiting" ON "sms_messages" USING btree ("institution_id","next_try_at") WHERE "sms_messages"."next_try_at" is not null;--> statement-breakpoint
+CREATE INDEX "sms_claimed" ON "sms_messages" USING btree ("claimed_at") WHERE "sms_messages"."claimed_at" is not null;--> statement-breakpoint
 CREATE INDEX "pay_back_sources_by_part" ON "pay_back_sources" USING btree ("part_id");--> statement-breakpoint
 CREATE INDEX "pay_backs_by_day" ON "pay_backs" USING btree ("institution_id","paid_on");--> statement-breakpoint
 CREATE INDEX "pay_backs_by_student" ON "pay_backs" USING btree ("student_id");--> statement-breakpoint
@@ -489,6 +583,7 @@ CREATE INDEX "payment_parts_by_student" ON "payment_parts" USING btree ("student
 CREATE INDEX "payment_parts_with_credit" ON "payment_parts" USING btree ("institution_id","student_id") WHERE "payment_parts"."credit_kurus" > 0;--> statement-breakpoint
 CREATE INDEX "payments_by_time" ON "payments" USING btree ("institution_id","received_at","id");--> statement-breakpoint
 CREATE INDEX "payments_under_way" ON "payments" USING btree ("institution_id","created_at") WHERE "payments"."status" = 'initiated';--> statement-breakpoint
+CREATE INDEX "given_reminders_by_age" ON "given_reminders" USING btree ("given_at");--> statement-breakpoint
 CREATE INDEX "answered_requests_by_age" ON "answered_requests" USING btree ("answered_at");--> statement-breakpoint
 CREATE INDEX "parent_links_by_student" ON "parent_links" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "students_by_name" ON "students" USING btree ("institution_id","active","name","id");--> statement-breakpoint
