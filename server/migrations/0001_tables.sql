@@ -409,6 +409,12 @@ CREATE TABLE "answered_requests" (
 	"answered_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "parent_links" (
 	"parent_id" uuid NOT NULL,
 	"student_id" uuid NOT NULL,

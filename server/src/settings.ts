@@ -55,14 +55,12 @@ const environment = z.object({
 
 export type Settings = z.output<typeof environment>;
 
-export class SettingError extends Error {}
-
 /** Throws one sentence that names the first setting that is missing or weak. */
 export function readSettings(variables: Record<string, string | undefined>): Settings {
   const given = Object.fromEntries(Object.entries(variables).filter(([, value]) => value?.trim()));
   const wrong = Object.entries(environment.shape).find(
     ([name, rule]) => !rule.safeParse(given[name]).success,
   );
-  if (wrong) throw new SettingError(`Set ${wrong[0]} to ${wrong[1].description}.`);
+  if (wrong) throw new Error(`Set ${wrong[0]} to ${wrong[1].description}.`);
   return environment.parse(given);
 }

@@ -1,8 +1,13 @@
 import type { Services } from './context';
+import { forgetExpiredSignIns } from './features/access/signIn';
 import { resealDocuments } from './features/documents/resealDocuments';
 import { forgetOldAnswers } from './http/idempotency';
 
-const STEPS: ((services: Services) => Promise<void>)[] = [forgetOldAnswers, resealDocuments];
+const STEPS: ((services: Services) => Promise<void>)[] = [
+  forgetOldAnswers,
+  forgetExpiredSignIns,
+  resealDocuments,
+];
 
 /**
  * Does whatever the clock says is due. Running it again, or on several servers at once, does

@@ -285,14 +285,14 @@ export const accessRefusals = defineRefusals({
     en: 'The limit of {{limit}} wrong invite codes is reached. Try again in {{minutes}} min.',
     tr: '{{limit}} hatalı davet kodu sınırına ulaşıldı. {{minutes}} dakika sonra yeniden deneyin.',
   },
-  already_joined: {
+  invited_teacher_inactive: {
     status: 409,
-    en: 'This person has already joined. Revoke their access before you invite them again.',
-    tr: 'Bu kişi zaten katılmış. Yeniden davet etmeden önce erişimini kaldırın.',
+    en: 'Activate this teacher before you invite them.',
+    tr: 'Davet etmeden önce bu öğretmeni etkinleştirin.',
   },
-  already_manager: {
+  already_member: {
     status: 409,
-    en: 'You are already a manager here. Ask the owner to change your branches.',
-    tr: 'Bu kurumda zaten şube yöneticisisiniz. Şubelerinizi kurum sahibi değiştirebilir.',
+    en: 'You already have this membership.',
+    tr: 'Bu üyeliğe zaten sahipsiniz.',
   },
 });

@@ -3,10 +3,10 @@ import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { MemberContext } from '../context';
 import { refuse } from '../http/refuse';
 import { arrayOf, found } from './queries';
-import { inBranches, visibleStudents, visibleTeachers } from './scope';
+import { hasAllChildrenInScope, inBranches, visibleStudents, visibleTeachers } from './scope';
 import { groups } from './tables/groups';
 import { teachers } from './tables/institution';
-import { students } from './tables/students';
+import { parentLinks, parents, students } from './tables/students';
 
 // Records that many features are handed by id. Each is found within the caller's scope, or is a 404.
 
@@ -22,6 +22,19 @@ export async function findStudent({ db, scope }: MemberContext, id: string) {
 export async function findEnrolledStudent(context: MemberContext, id: string) {
   const student = await findStudent(context, id);
   return student.active ? student : refuse('student_left', { field: 'studentId' });
+}
+
+/** A manager links, edits or invites a parent only if all the parent's children are in scope. */
+export async function findEditableParent({ db, scope }: MemberContext, id: string) {
+  const { parent, editable } = found(
+    await db
+      .select({ parent: parents, editable: hasAllChildrenInScope(scope, parents.id) })
+      .from(parents)
+      .innerJoin(parentLinks, eq(parentLinks.parentId, parents.id))
+      .innerJoin(students, eq(students.id, parentLinks.studentId))
+      .where(and(eq(parents.id, id), visibleStudents(scope))),
+  );
+  return editable ? parent : refuse('parent_in_other_branch');
 }
 
 export async function findTeacher({ db, scope }: MemberContext, id: string) {

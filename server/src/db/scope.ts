@@ -1,5 +1,5 @@
 import type { Role } from '@kursiva/core/contract/endpoint';
-import { and, arrayOverlaps, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { isAnyOf } from './queries';
 import { teachers } from './tables/institution';
 import { lessons } from './tables/lessons';
@@ -81,4 +81,10 @@ export function visibleTeachers(scope: Scope, branchId?: string): SQL | undefine
     arrayOverlaps(teachers.branchIds, branchId ? [branchId] : scope.branchIds),
     byRole(scope, { teacher: sql`${teachers.id} = ${scope.personId}`, family: sql`false` }),
   );
+}
+
+export function hasAllChildrenInScope(scope: Scope, parentId: SQLWrapper): SQL<boolean> {
+  return sql`not exists (
+    select from parent_links link join students child on child.id = link.student_id
+    where link.parent_id = ${parentId} and not ${isAnyOf(sql`child.branch_id`, scope.branchIds)})`;
 }

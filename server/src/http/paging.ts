@@ -1,5 +1,6 @@
-import type { Page } from '@kursiva/core/contract/fields';
-import type { z } from 'zod';
+import { id, searchText, type Page } from '@kursiva/core/contract/fields';
+import { sql, type Column, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
 import { refuse } from './refuse';
 
 /** The sort key of the previous page's last row. */
@@ -23,3 +24,16 @@ export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unk
     nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null,
   };
 }
+
+const nameKey = z.tuple([searchText, id]);
+
+/** For a list ordered by name and id. */
+export function afterName(table: { name: Column; id: Column }, cursor?: string): SQL | undefined {
+  const key = readCursor(cursor, nameKey);
+  return key && sql`(${table.name}, ${table.id}) > (${key[0]}, ${key[1]})`;
+}
+
+export const toPageByName = <Row extends { name: string; id: string }>(
+  rows: Row[],
+  limit: number,
+) => toPage(rows, limit, (row) => [row.name, row.id]);

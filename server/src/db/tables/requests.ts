@@ -1,4 +1,4 @@
-import { index, pgTable } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { bytes, instant } from '../columns';
 
 export const answeredRequests = pgTable(
@@ -11,3 +11,10 @@ export const answeredRequests = pgTable(
   },
   (table) => [index('answered_requests_by_age').on(table.answeredAt)],
 );
+
+/** In the shape that rate-limiter-flexible writes. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
+});

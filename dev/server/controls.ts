@@ -1,0 +1,72 @@
+import { contract } from '@kursiva/core/contract';
+import { flag } from '@kursiva/core/contract/fields';
+import type { Services } from '@kursiva/server/context';
+import { sweep } from '@kursiva/server/sweep';
+import express, { Router, type RequestHandler } from 'express';
+import { z } from 'zod';
+import type { MovableClock } from './clock';
+import { controlPage } from './controlPage';
+import type { Outbox } from './outbox';
+
+/** A control takes JSON from a program, or a form from the control page. */
+export function control<Input>(
+  shape: z.ZodType<Input>,
+  act: (input: Input) => Promise<object> | object,
+): RequestHandler[] {
+  return [
+    express.json(),
+    express.urlencoded(),
+    async (request, response) => {
+      const input = shape.safeParse(request.body ?? {});
+      if (!input.success) {
+        response.status(400).json({ code: 'invalid_input', message: z.prettifyError(input.error) });
+        return;
+      }
+      const answer = await act(input.data);
+      if (request.is('urlencoded') && request.accepts('json', 'html') === 'html')
+        response.redirect(303, '/dev');
+      else response.json(answer);
+    },
+  ];
+}
+
+export function devControls(services: Services, clock: MovableClock, outbox: Outbox): Router {
+  const router = Router();
+
+  router.get('/', (_request, response) => {
+    response.send(controlPage(clock, outbox));
+  });
+
+  router.get('/messages', (request, response) => {
+    const { to } = request.query;
+    const identifier = contract.requestCode.input.shape.identifier.safeParse(to).data ?? '';
+    const deliveries = to ? outbox.deliveredTo(identifier) : outbox.delivered;
+    response.json({ items: deliveries.map(({ to, text }) => ({ to, text })) });
+  });
+
+  router.post(
+    '/clock',
+    control(z.object({ now: z.coerce.date() }), ({ now }) => {
+      clock.set(now);
+      return { now };
+    }),
+  );
+
+  router.post(
+    '/sweep',
+    control(z.object({}), async () => {
+      await sweep(services);
+      return {};
+    }),
+  );
+
+  router.post(
+    '/sms',
+    control(z.object({ fail: flag }), ({ fail }) => {
+      outbox.smsOutcome = fail ? 'rejected' : 'accepted';
+      return { fail };
+    }),
+  );
+
+  return router;
+}

@@ -1,0 +1,14 @@
+import { build } from 'esbuild';
+import manifest from './package.json' with { type: 'json' };
+
+// Core is TypeScript, which Node cannot import, so it is bundled in. Libraries stay packages.
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  external: Object.keys(manifest.dependencies),
+});
