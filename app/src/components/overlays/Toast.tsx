@@ -6,9 +6,9 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/layout';
 import { useOverlays } from '@/components/overlays/overlayStore';
 import { Text } from '@/components/Text';
-import { colors, radius, shadows, sizes, space } from '@/constants/theme';
+import { colors, radius, shadows, sizes, space, tones } from '@/constants/theme';
 
-const SHOWN_MS = 3500;
+const SHOWN_MS = { success: 3500, danger: 7000 };
 /** Clear of the tab bar, or of a screen's main button. */
 const LIFT = 88;
 
@@ -18,15 +18,19 @@ export function Toast() {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => useOverlays.setState({ toast: null }), SHOWN_MS);
+    const timer = setTimeout(() => useOverlays.setState({ toast: null }), SHOWN_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
     <View role="status" style={[styles.place, { bottom: insets.bottom + LIFT }]}>
       {toast && (
-        <Row gap={space.small} style={styles.toast}>
-          <Icon name="checkmark-circle" tone="accentOnInk" />
+        <Row gap={space.small} style={[styles.toast, toast.tone === 'danger' && styles.danger]}>
+          {toast.tone === 'danger' ? (
+            <Icon name="warning" tone="inverse" />
+          ) : (
+            <Icon name="checkmark-circle" tone="accentOnInk" />
+          )}
           <Text variant="label" tone="inverse">
             {toast.text}
           </Text>
@@ -56,4 +60,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ink,
     boxShadow: shadows.floating,
   },
+  danger: { borderColor: tones.danger.text, backgroundColor: tones.danger.text },
 });

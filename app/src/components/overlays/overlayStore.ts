@@ -14,9 +14,11 @@ export interface OpenQuestion extends Question {
   answer: (confirmed: boolean) => void;
 }
 
+type ToastTone = 'success' | 'danger';
+
 interface Overlays {
   question: OpenQuestion | null;
-  toast: { text: string } | null;
+  toast: { text: string; tone: ToastTone } | null;
   /** The open sheets, the frontmost last. */
   sheets: string[];
 }
@@ -36,8 +38,8 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
-/** Says briefly that something succeeded. */
-export function toast(text: string): void {
-  useOverlays.setState({ toast: { text } });
+/** Says briefly that something succeeded, or why a one-tap action did not. */
+export function toast(text: string, tone: ToastTone = 'success'): void {
+  useOverlays.setState({ toast: { text, tone } });
   AccessibilityInfo.announceForAccessibility(text);
 }
