@@ -96,7 +96,7 @@ export const tab = (page: Page, name: string) => page.getByRole('tab', { name, e
 
 export async function choose(page: Page, label: string, option: string) {
   await page.getByRole('combobox', { name: label, exact: true }).click();
-  await page.getByRole('OPTIONROLE', { name: option }).click();
+  await page.getByRole('dialog').last().getByRole('radio', { name: option }).click();
 }
 
 /** Presses a button of the dialog or sheet in front. */

@@ -61,7 +61,10 @@ export type Routes = {
   PlanEditor: { studentId: string; groupId?: string };
   ChargeDetail: { chargeId: string };
   PaymentDetail: { paymentId: string };
-  NotPriced: undefined;
+  PlanDetail: { studentId: string; planId: string };
+  OneOffCharge: { studentId: string };
+  Statement: { studentId: string };
+  NotPriced: { studentId?: string } | undefined;
   Receivables: { month?: LocalMonth } | undefined;
   DayPayments: { date?: LocalDate } | undefined;
 

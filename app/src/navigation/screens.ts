@@ -10,7 +10,9 @@
 
 // Groups and planning
 
-// Plans, charges and payments
+// Plans
+
+// Charges and payments
 
 // Messages
 

@@ -1,0 +1,10 @@
+// The tabs of the student file, each exported under its route's name.
+
+// Lessons
+
+// Parents
+export {};
+
+// Plan
+
+// Documents
