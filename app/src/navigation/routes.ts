@@ -1,4 +1,4 @@
-import type { LocalDate, LocalDateTime, LocalMonth } from '@kursiva/core/rules/dates';
+import type { LocalDate, LocalDateTime, LocalMonth, LocalTime } from '@kursiva/core/rules/dates';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -26,7 +26,15 @@ export type Routes = {
   FamilyLessons: { studentId?: string } | undefined;
   Reports: undefined;
 
-  Calendar: { date?: LocalDate; teacherId?: string } | undefined;
+  Calendar:
+    | {
+        date?: LocalDate;
+        time?: LocalTime;
+        teacherId?: string;
+        room?: string;
+        roomBranchId?: string;
+      }
+    | undefined;
   LessonEditor:
     | {
         branchId?: string;
@@ -36,7 +44,8 @@ export type Routes = {
         room?: string;
         start?: LocalDateTime;
         durationMin?: number;
-        /** Books these make-up items. */
+        /** Books a make-up of this lost lesson: for these of its items, or all the open ones. */
+        makeupOf?: string;
         makeupItemIds?: string[];
         /** Reschedules this lesson or, with `extend`, extends its series. */
         lessonId?: string;

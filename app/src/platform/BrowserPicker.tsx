@@ -9,7 +9,7 @@ export function BrowserPicker({
   label,
   value,
   min = '1900-01-01',
-  max = '2199-12-31',
+  max = '2099-12-31',
   onChange,
   onActive,
 }: PickerProps) {

@@ -33,11 +33,12 @@ export function Stepper({
   const [typed, setTyped] = useState<string | null>(null);
   const within = (number: number) => Math.min(Math.max(number, min), max);
   const isWhole = (text: string) => /^\s*\d+\s*$/.test(text);
-  const isRefused = typed && !(isWhole(typed) && within(Number(typed)) === Number(typed));
+  const isRefused = (typed && !isWhole(typed)) || within(value) !== value;
 
   const type = (text: string) => {
     setTyped(text);
-    if (isWhole(text)) onChange(within(Number(text)));
+    // A number out of range goes to the form as typed, to be refused rather than quietly changed.
+    if (isWhole(text)) onChange(Number(text));
   };
 
   const stepButton = (by: number) => (
@@ -60,6 +61,7 @@ export function Stepper({
       {...field}
       error={isRefused ? t('kit.between', { min, max }) : error}
       inputMode="numeric"
+      maxLength={typed === null ? undefined : String(max).length + 1}
       selectTextOnFocus
       value={typed ?? format?.(value) ?? String(value)}
       onChange={type}
