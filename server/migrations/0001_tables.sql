@@ -248,6 +248,7 @@ CREATE TABLE "lessons" (
 	"status" text DEFAULT 'scheduled' NOT NULL,
 	"cancel_reason" text,
 	"moved_at" timestamp (3) with time zone,
+	CONSTRAINT "lessons_id_and_start" UNIQUE("id","start"),
 	CONSTRAINT "week_with_series" CHECK (("lessons"."series_id" is null) = ("lessons"."series_week" is null)),
 	CONSTRAINT "duration_in_range" CHECK ("lessons"."duration_min" between 15 and 240),
 	CONSTRAINT "student_or_group" CHECK (("lessons"."student_id" is null) <> ("lessons"."group_id" is null))
@@ -272,6 +273,7 @@ CREATE TABLE "makeup_items" (
 CREATE TABLE "places" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"lesson_id" uuid NOT NULL,
+	"lesson_start" timestamp (3) with time zone NOT NULL,
 	"student_id" uuid NOT NULL,
 	"mark" text,
 	"marked_by" uuid,
@@ -495,9 +497,9 @@ ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_lesson_id_lessons_id_fk"
 ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_new_lesson_id_lessons_id_fk" FOREIGN KEY ("new_lesson_id") REFERENCES "public"."lessons"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_proposed_room_id_rooms_id_fk" FOREIGN KEY ("proposed_room_id") REFERENCES "public"."rooms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "places" ADD CONSTRAINT "places_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_marked_by_users_id_fk" FOREIGN KEY ("marked_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "places" ADD CONSTRAINT "places_lesson" FOREIGN KEY ("lesson_id","lesson_start") REFERENCES "public"."lessons"("id","start") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -561,13 +563,14 @@ CREATE INDEX "teachers_by_name" ON "teachers" USING btree ("institution_id","nam
 CREATE INDEX "lessons_by_start" ON "lessons" USING btree ("institution_id","start");--> statement-breakpoint
 CREATE INDEX "lessons_by_teacher" ON "lessons" USING btree ("teacher_id","start");--> statement-breakpoint
 CREATE INDEX "lessons_still_scheduled" ON "lessons" USING btree ("institution_id","start") WHERE "lessons"."status" = 'scheduled';--> statement-breakpoint
+CREATE INDEX "lessons_with_reason" ON "lessons" USING btree ("institution_id") WHERE "lessons"."cancel_reason" <> '';--> statement-breakpoint
 CREATE INDEX "lessons_by_series" ON "lessons" USING btree ("series_id","series_week") WHERE "lessons"."series_id" is not null;--> statement-breakpoint
 CREATE INDEX "lessons_by_group" ON "lessons" USING btree ("group_id","start") WHERE "lessons"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "lessons_by_lost_lesson" ON "lessons" USING btree ("makeup_of_id") WHERE "lessons"."makeup_of_id" is not null;--> statement-breakpoint
 CREATE INDEX "makeup_items_by_age" ON "makeup_items" USING btree ("institution_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "makeup_items_by_student" ON "makeup_items" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "makeup_items_by_new_lesson" ON "makeup_items" USING btree ("new_lesson_id");--> statement-breakpoint
-CREATE INDEX "places_by_student" ON "places" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "places_by_student" ON "places" USING btree ("student_id","lesson_start","lesson_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_age" ON "notifications" USING btree ("membership_id","position");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("membership_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_by_student" ON "notifications" USING btree ("student_id");--> statement-breakpoint

@@ -31,7 +31,7 @@ const skipDates = z.array(localDate).max(LIMITS.largestPage).default([]);
 const scope = z.enum(['one', 'following']).default('one');
 const savedLessons = z.object({ lessons: z.array(lesson) });
 
-const newLessons = z
+export const newLessons = z
   .object({
     branchId: id,
     teacherId: id,
@@ -51,6 +51,7 @@ const newLessons = z
     const isMakeup = input.makeupItemIds.length > 0;
     if (input.studentId && input.groupId) reject('groupId', 'student_or_group');
     if (!input.studentId && !input.groupId && !isMakeup) reject('studentId', 'student_or_group');
+    if (input.planId && !input.studentId) reject('planId', 'plan_only_for_private');
     if (!input.repeatUntil) return;
     const firstDate = dateOf(input.start);
     if (isMakeup) reject('repeatUntil', 'makeup_repeats');
@@ -58,7 +59,7 @@ const newLessons = z
     if (input.repeatUntil > latestSeriesEnd(firstDate)) reject('repeatUntil', 'series_too_long');
   });
 
-const lessonChange = z.object({
+export const lessonChange = z.object({
   id,
   start: localDateTime.optional(),
   durationMin: durationMin.optional(),
@@ -271,6 +272,16 @@ export const lessonRefusals = defineRefusals({
     status: 400,
     en: 'This branch has no room named {{room}}.',
     tr: 'Bu şubede böyle bir derslik yok: {{room}}.',
+  },
+  group_in_other_branch: {
+    status: 409,
+    en: 'This group belongs to another branch.',
+    tr: 'Bu grup başka bir şubeye bağlı.',
+  },
+  plan_only_for_private: {
+    status: 400,
+    en: 'A plan is chosen only for a private lesson.',
+    tr: 'Ücret planı yalnızca özel ders için seçilir.',
   },
   teacher_inactive: {
     status: 409,

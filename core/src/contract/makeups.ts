@@ -12,6 +12,7 @@ import {
   reason,
   searchText,
 } from './fields';
+import { freeSlot } from './freeSlot';
 import { lesson, MAKEUP_STATUSES, makeupItem } from './lessonRecords';
 
 /** The items of one lost lesson that stand alike: same make-up, proposal or reason for closing. */
@@ -21,7 +22,7 @@ export const poolEntry = z.object({
   lostLesson: lesson,
   items: z.tuple([makeupItem], makeupItem),
   /** Free for the lost lesson's teacher and all these students. Sought for open items only. */
-  firstFreeSlot: z.object({ start: localDateTime, room: z.string().nullable() }).nullable(),
+  firstFreeSlot: freeSlot.nullable(),
 });
 export type PoolEntry = z.infer<typeof poolEntry>;
 

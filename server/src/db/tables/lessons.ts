@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  foreignKey,
   index,
   integer,
   pgTable,
@@ -44,11 +45,15 @@ export const lessons = pgTable(
     movedAt: instant(),
   },
   (table) => [
+    unique('lessons_id_and_start').on(table.id, table.start),
     index('lessons_by_start').on(table.institutionId, table.start),
     index('lessons_by_teacher').on(table.teacherId, table.start),
     index('lessons_still_scheduled')
       .on(table.institutionId, table.start)
       .where(sql`${table.status} = 'scheduled'`),
+    index('lessons_with_reason')
+      .on(table.institutionId)
+      .where(sql`${table.cancelReason} <> ''`),
     index('lessons_by_series')
       .on(table.seriesId, table.seriesWeek)
       .where(sql`${table.seriesId} is not null`),
@@ -72,7 +77,9 @@ export const places = pgTable(
   'places',
   {
     id: uuid().notNull().defaultRandom(),
-    lessonId: lessonId().notNull(),
+    lessonId: uuid().notNull(),
+    /** Follows the lesson's start, so that a student's lessons can be read in order. */
+    lessonStart: instant().notNull(),
     studentId: studentId().notNull(),
     mark: text({ enum: MARKS }),
     markedBy: userId(),
@@ -85,7 +92,14 @@ export const places = pgTable(
   },
   (table) => [
     primaryKey({ name: 'places_key', columns: [table.lessonId, table.studentId] }),
-    index('places_by_student').on(table.studentId),
+    foreignKey({
+      name: 'places_lesson',
+      columns: [table.lessonId, table.lessonStart],
+      foreignColumns: [lessons.id, lessons.start],
+    })
+      .onUpdate('cascade')
+      .onDelete('cascade'),
+    index('places_by_student').on(table.studentId, table.lessonStart, table.lessonId),
   ],
 );
 

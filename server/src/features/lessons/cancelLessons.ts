@@ -1,0 +1,36 @@
+import type { Parsed } from '@kursiva/core/contract';
+import { and } from 'drizzle-orm';
+import type { InstitutionContext, MemberContext } from '../../context';
+import { isAnyOf } from '../../db/queries';
+import { lessons } from '../../db/tables/lessons';
+import { announceLessons } from '../messages/announceLessons';
+import { syncBookings } from './bookings';
+import { getLesson } from './getLesson';
+import { openItemsFor, reopenItemsServedBy } from './makeups/itemChanges';
+import { findLesson, idsOf, isScheduled, requireScheduled } from './storedLessons';
+
+/** Cancels the scheduled ones among these lessons into the pool. The caller has checked the scope. */
+export async function cancelLessons(
+  context: InstitutionContext,
+  lessonIds: readonly string[],
+  reason: string,
+): Promise<void> {
+  const cancelledIds = idsOf(
+    await context.db
+      .update(lessons)
+      .set({ status: 'cancelled', cancelReason: reason })
+      .where(and(isAnyOf(lessons.id, lessonIds), isScheduled))
+      .returning({ id: lessons.id }),
+  );
+  if (cancelledIds.length === 0) return;
+  await syncBookings(context, cancelledIds);
+  await openItemsFor(context, cancelledIds);
+  await reopenItemsServedBy(context, cancelledIds);
+  await announceLessons(context, 'cancelled', cancelledIds);
+}
+
+export async function cancelLesson(context: MemberContext, { id, reason }: Parsed<'cancelLesson'>) {
+  requireScheduled(await findLesson(context, id));
+  await cancelLessons(context, [id], reason);
+  return getLesson(context, { id });
+}
