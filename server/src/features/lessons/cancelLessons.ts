@@ -15,18 +15,17 @@ export async function cancelLessons(
   lessonIds: readonly string[],
   reason: string,
 ): Promise<void> {
-  const cancelledIds = idsOf(
-    await context.db
-      .update(lessons)
-      .set({ status: 'cancelled', cancelReason: reason })
-      .where(and(isAnyOf(lessons.id, lessonIds), isScheduled))
-      .returning({ id: lessons.id }),
-  );
+  const cancelled = await context.db
+    .update(lessons)
+    .set({ status: 'cancelled', cancelReason: reason })
+    .where(and(isAnyOf(lessons.id, lessonIds), isScheduled))
+    .returning({ id: lessons.id, start: lessons.start, teacherId: lessons.teacherId });
+  const cancelledIds = idsOf(cancelled);
   if (cancelledIds.length === 0) return;
   await syncBookings(context, cancelledIds);
   await openItemsFor(context, cancelledIds);
   await reopenItemsServedBy(context, cancelledIds);
-  await announceLessons(context, 'cancelled', cancelledIds);
+  await announceLessons(context, 'cancelled', cancelled);
 }
 
 export async function cancelLesson(context: MemberContext, { id, reason }: Parsed<'cancelLesson'>) {

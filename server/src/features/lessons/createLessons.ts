@@ -11,7 +11,7 @@ import { draftLessons, type LessonDraft } from './draftLessons';
 import { findClashes, refuseClashes, resourcesOf, type WantedSlot } from './findClashes';
 import { loadLessonsById } from './loadLessons';
 import { scheduleItemsFor } from './makeups/itemChanges';
-import { idsOf } from './storedLessons';
+import { idsOf, selectLessonsById } from './storedLessons';
 
 const slotsOf = ({ zone }: MemberContext, draft: LessonDraft): WantedSlot[] =>
   draft.occurrences.map(({ start }) => ({
@@ -59,7 +59,7 @@ export async function bookDraft(context: MemberContext, draft: LessonDraft): Pro
 
   if (draft.makeupOfId) {
     await scheduleItemsFor(context, lessonIds);
-    await announceLessons(context, 'makeup_booked', lessonIds);
+    await announceLessons(context, 'makeup_booked', await selectLessonsById(context, lessonIds));
   }
   return lessonIds;
 }

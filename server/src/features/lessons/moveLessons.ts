@@ -1,4 +1,5 @@
 import { and, sql } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
 import type { MemberContext } from '../../context';
 import { arrayOf, isAnyOf } from '../../db/queries';
 import { visibleLessons } from '../../db/scope';
@@ -61,8 +62,10 @@ export async function moveLessons(
     where lessons.id = moved.id`);
   await syncBookings(context, lessonIds);
 
-  const retimed = moved.filter(
-    ({ id, start }) => start.getTime() !== before.get(id)?.start.getTime(),
+  const changed = moved.filter((lesson) => !isDeepStrictEqual(lesson, before.get(lesson.id)));
+  await announceLessons(
+    context,
+    'moved',
+    changed.flatMap(({ id }) => before.get(id) ?? []),
   );
-  await announceLessons(context, 'moved', idsOf(retimed));
 }

@@ -53,13 +53,14 @@ export async function restoreLessons(context: MemberContext, lessonIds: string[]
 
   await withdrawItemsOf(context, lessonIds);
   await catchUpFutureLessons(context, lessonIds);
-  await refuseClashes(context, (await selectLessons(context, chosen)).map(slotOf));
+  const restored = await selectLessons(context, chosen);
+  await refuseClashes(context, restored.map(slotOf));
 
   await context.db.update(lessons).set({ status: 'scheduled', cancelReason: null }).where(chosen);
   await addBookings(context, lessonIds);
   await scheduleItemsFor(context, lessonIds);
   await settleLessons(context, lessonIds);
-  await announceLessons(context, 'restored', lessonIds);
+  await announceLessons(context, 'restored', restored);
 }
 
 export async function restoreLesson(context: MemberContext, { id }: { id: string }) {

@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm';
 import type { Context, MemberContext } from '../../context';
-import { found } from '../../db/queries';
+import { found, isAnyOf } from '../../db/queries';
 import { visibleLessons } from '../../db/scope';
 import { lessons } from '../../db/tables/lessons';
 import { refuse } from '../../http/refuse';
@@ -21,6 +21,9 @@ export async function selectLessons(
     .where(where)
     .orderBy(lessons.start);
 }
+
+export const selectLessonsById = (context: Context, lessonIds: readonly string[]) =>
+  selectLessons(context, isAnyOf(lessons.id, lessonIds));
 
 export const findLesson = async (context: MemberContext, id: string) =>
   found(await selectLessons(context, and(eq(lessons.id, id), visibleLessons(context.scope))));

@@ -2,16 +2,17 @@ import type { Answer, Parsed } from '@kursiva/core/contract';
 import { id, moment, type Page } from '@kursiva/core/contract/fields';
 import type { MakeupItem } from '@kursiva/core/contract/lessonRecords';
 import type { PoolEntry } from '@kursiva/core/contract/makeups';
+import { groupBy } from '@kursiva/core/rules/groupBy';
 import { and, asc, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { MemberContext } from '../../../context';
 import { studentNameMatches } from '../../../db/lookups';
 import { isAnyOf } from '../../../db/queries';
-import { lessons, makeupItems } from '../../../db/tables/lessons';
+import { makeupItems } from '../../../db/tables/lessons';
 import { readCursor, toPage } from '../../../http/paging';
 import { loadLessonsById } from '../loadLessons';
 import { firstFreeSlots } from '../planning/firstFreeSlots';
-import { idsOf, selectLessons } from '../storedLessons';
+import { idsOf, selectLessonsById } from '../storedLessons';
 import { loadItems, loadItemsById, visibleItems } from './loadItems';
 
 type Listing = Parsed<'listMakeups'> & { q?: string };
@@ -80,23 +81,16 @@ async function countWaiting(context: MemberContext, listing: Listing) {
 
 /** Splits one lost lesson's items so that each part has a single next step. */
 function standingAlike(items: MakeupItem[]): PoolEntry['items'][] {
-  const parts = new Map<string, PoolEntry['items']>();
-  for (const item of items) {
-    const key = JSON.stringify([item.newLessonId, item.proposal, item.closedReason]);
-    const part = parts.get(key);
-    if (part) part.push(item);
-    else parts.set(key, [item]);
-  }
+  const parts = groupBy(items, (item) =>
+    JSON.stringify([item.newLessonId, item.proposal, item.closedReason]),
+  );
   return [...parts.values()];
 }
 
 async function withFreeSlots(context: MemberContext, entries: PoolEntry[]): Promise<PoolEntry[]> {
-  const stored = await selectLessons(
+  const stored = await selectLessonsById(
     context,
-    isAnyOf(
-      lessons.id,
-      entries.map(({ lostLesson }) => lostLesson.id),
-    ),
+    entries.map(({ lostLesson }) => lostLesson.id),
   );
   const needs = entries.flatMap((entry) => {
     const lost = stored.find((lesson) => lesson.id === entry.lostLesson.id);

@@ -6,6 +6,7 @@ import type { MemberContext } from '../../../context';
 import { found, isAnyOf } from '../../../db/queries';
 import { makeupItems } from '../../../db/tables/lessons';
 import { refuse } from '../../../http/refuse';
+import { announceProposal } from '../../messages/announceProposal';
 import { findRoomId } from '../bookable';
 import { createLessons } from '../createLessons';
 import { refuseClashes, resourcesOf } from '../findClashes';
@@ -15,7 +16,7 @@ import { loadItemsById } from './loadItems';
 
 export async function proposeMakeup(context: MemberContext, input: Parsed<'proposeMakeup'>) {
   const { itemIds } = input;
-  const { lostLesson, studentIds } = await findOpenItemsOfOneLesson(context, itemIds);
+  const { items, lostLesson, studentIds } = await findOpenItemsOfOneLesson(context, itemIds);
   const { branchId, teacherId, durationMin } = lostLesson;
   const start = context.zone.instantOf(input.start);
   if (start < context.now) refuse('proposal_in_past', { field: 'start' });
@@ -27,6 +28,7 @@ export async function proposeMakeup(context: MemberContext, input: Parsed<'propo
     .update(makeupItems)
     .set({ proposedStart: start, proposedRoomId: roomId })
     .where(isAnyOf(makeupItems.id, itemIds));
+  await announceProposal(context, 'proposed', { itemId: found(items).id, start });
   return { items: await loadItemsById(context, itemIds) };
 }
 
@@ -59,7 +61,9 @@ export async function declineProposal(
   { itemIds }: Parsed<'declineProposal'>,
 ) {
   const items = await findOpenItems(context, itemIds);
-  if (items.some(({ proposedStart }) => !proposedStart)) refuse('proposal_changed');
+  const { id: itemId, proposedStart: start } = found(items);
+  if (!start) refuse('proposal_changed');
   await context.db.update(makeupItems).set(NO_PROPOSAL).where(isAnyOf(makeupItems.id, itemIds));
+  await announceProposal(context, 'declined', { itemId, start });
   return { items: await loadItemsById(context, itemIds) };
 }
