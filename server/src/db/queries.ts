@@ -13,6 +13,8 @@ export const isAnyOf = (column: SQLWrapper, ids: readonly string[]): SQL =>
 export const totalOf = (amount: SQLWrapper, where: SQL = sql`true`) =>
   sql`coalesce(sum(${amount}) filter (where ${where}), 0)`.mapWith(Number);
 
+export const countOf = (where: SQL) => sql`count(*) filter (where ${where})`.mapWith(Number);
+
 /** The row that a query by id found. No row, as for anything out of scope, is a 404. */
 export function found<Row>(rows: readonly Row[], field?: string): Row {
   return rows[0] ?? refuse('not_found', { field });

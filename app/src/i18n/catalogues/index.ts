@@ -9,6 +9,7 @@ import * as homes from './homes';
 import * as institution from './institution';
 import * as kit from './kit';
 import * as lessonEditor from './lessonEditor';
+import * as lessonRow from './lessonRow';
 import * as lessons from './lessons';
 import * as makeups from './makeups';
 import * as messages from './messages';
@@ -31,6 +32,7 @@ export const en = {
   institution: institution.en,
   kit: kit.en,
   lessonEditor: lessonEditor.en,
+  lessonRow: lessonRow.en,
   lessons: lessons.en,
   makeups: makeups.en,
   messages: messages.en,
@@ -54,6 +56,7 @@ export const tr: typeof en = {
   institution: institution.tr,
   kit: kit.tr,
   lessonEditor: lessonEditor.tr,
+  lessonRow: lessonRow.tr,
   lessons: lessons.tr,
   makeups: makeups.tr,
   messages: messages.tr,

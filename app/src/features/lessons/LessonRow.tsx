@@ -1,0 +1,70 @@
+import { isStaff } from '@kursiva/core/contract/endpoint';
+import type { Lesson } from '@kursiva/core/contract/lessonRecords';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListRow, Tag, TimeBox } from '@/components';
+import { useFormat } from '@/i18n/useFormat';
+import { useNow } from '@/store/clock';
+import { useMembership } from '@/store/session';
+
+export const LESSON_TONES = {
+  done: 'success',
+  cancelled: 'neutral',
+  makeup: 'warning',
+  present: 'success',
+  absent: 'danger',
+  excused: 'info',
+} as const;
+
+interface LessonRowProps {
+  lesson: Lesson;
+  /** In one student's list, the day stands in place of the name, and the tag is their mark. */
+  studentId?: string;
+  /** Adds the date, for a list that spans days. */
+  dated?: boolean;
+}
+
+function stateOf({ status, roster, makeupOfId }: Lesson, studentId?: string) {
+  if (status === 'cancelled') return status;
+  const mark = roster.find((place) => place.studentId === studentId)?.mark;
+  if (mark) return mark;
+  if (status === 'done') return status;
+  return makeupOfId ? 'makeup' : undefined;
+}
+
+export function LessonRow({ lesson, studentId, dated }: LessonRowProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { today } = useNow();
+  const { role } = useMembership();
+  const state = stateOf(lesson, studentId);
+  const seesWholeRoster = isStaff(role) || role === 'teacher';
+  const facts = [
+    studentId && lesson.groupId && lesson.title,
+    role !== 'teacher' && lesson.teacherName,
+    !studentId &&
+      lesson.groupId &&
+      seesWholeRoster &&
+      t('common.students', { count: lesson.roster.length }),
+    lesson.room,
+  ];
+  return (
+    <ListRow
+      leading={
+        <TimeBox
+          time={format.time(lesson.start)}
+          caption={dated ? format.shortDate(lesson.start, today) : undefined}
+        />
+      }
+      title={
+        studentId
+          ? format.relativeDay(lesson.start, today)
+          : lesson.title || t('lessonRow.deletedStudent')
+      }
+      subtitle={facts.filter(Boolean).join(' · ') || format.duration(lesson.durationMin)}
+      trailing={state && <Tag label={t(`lessonRow.${state}`)} tone={LESSON_TONES[state]} />}
+      onPress={() => navigation.navigate('LessonDetail', { lessonId: lesson.id })}
+    />
+  );
+}

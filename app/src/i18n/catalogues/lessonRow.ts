@@ -1,0 +1,31 @@
+export const en = {
+  done: 'Done',
+  cancelled: 'Cancelled',
+  makeup: 'Make-up',
+  present: 'Present',
+  absent: 'Absent',
+  excused: 'Excused',
+  counts: {
+    present: '{{value}} present',
+    absent: '{{value}} absent',
+    excused: '{{value}} excused',
+  },
+  noMarks: 'No attendance has been marked yet.',
+  deletedStudent: 'Deleted student',
+};
+
+export const tr: typeof en = {
+  done: 'Yapıldı',
+  cancelled: 'İptal edildi',
+  makeup: 'Telafi',
+  present: 'Geldi',
+  absent: 'Gelmedi',
+  excused: 'Mazeretli',
+  counts: {
+    present: '{{value}} geldi',
+    absent: '{{value}} gelmedi',
+    excused: '{{value}} mazeretli',
+  },
+  noMarks: 'Henüz yoklama alınmadı.',
+  deletedStudent: 'Silinmiş öğrenci',
+};
