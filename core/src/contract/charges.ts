@@ -86,7 +86,7 @@ export type ChargeEvent = z.infer<typeof chargeEvent>;
 
 /** One charge, or one plan's hourly lessons of a month. */
 export const collectionLine = z.object({
-  /** The line's earliest charge. Its `planId` and `dueDate` list the others. */
+  /** The line's earliest unpaid charge, or else its earliest. Its `planId` and `dueDate` list the others. */
   charge,
   chargeIds: z.array(id),
   amountKurus: kurus,

@@ -213,6 +213,11 @@ export const paymentRefusals = defineRefusals({
     en: 'This student has no credit.',
     tr: 'Bu öğrencinin fazla ödemesi yok.',
   },
+  credit_of_another: {
+    status: 409,
+    en: 'Credit can pay only its own student’s charges.',
+    tr: 'Fazla ödeme yalnızca aynı öğrencinin borçlarında kullanılabilir.',
+  },
   more_than_credit: {
     status: 409,
     en: 'This is more than the student’s credit: {{creditKurus}}.',

@@ -1,3 +1,5 @@
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { parseISO } from 'date-fns/parseISO';
 import {
   dateOf,
   lastDayOf,
@@ -116,16 +118,17 @@ function instalmentsOwed({ amountKurus, instalments, firstDue }: PlanTerms): Owe
   }));
 }
 
-function monthsOwed(terms: PlanTerms, { today, fromMonth = '' }: PlanUse): OwedCharge[] {
-  const owed: OwedCharge[] = [];
-  for (let index = 0; ; index++) {
+function monthsOwed(terms: PlanTerms, { today, fromMonth }: PlanUse): OwedCharge[] {
+  const indexOf = (date: LocalDate) =>
+    differenceInCalendarMonths(parseISO(date), parseISO(terms.firstDue));
+  const first = Math.max(0, indexOf(fromMonth ?? terms.firstDue));
+  return Array.from({ length: indexOf(today) - first + 1 }, (_, offset) => {
+    const index = first + offset;
     const dueDate = plusMonths(terms.firstDue, index);
     const month = monthOf(dueDate);
-    if (month > monthOf(today)) return owed;
-    if (month < fromMonth) continue;
     const amountKurus = (index === 0 ? terms.firstMonthKurus : null) ?? terms.amountKurus;
-    owed.push({ key: `month:${month}`, origin: { kind: 'month', month }, amountKurus, dueDate });
-  }
+    return { key: `month:${month}`, origin: { kind: 'month', month }, amountKurus, dueDate };
+  });
 }
 
 const OWED_BY_TYPE = {

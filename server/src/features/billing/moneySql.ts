@@ -49,3 +49,9 @@ export const creditTotal = totalOf(paymentParts.creditKurus);
 export const planLabel = sql<string | null>`(
   select coalesce(plan.label, (select name from groups where id = plan.group_id))
   from plans plan where plan.id = charges.plan_id)`;
+
+/** Orders the lessons of one line; empty for other charges. */
+export const lessonStart = sql<string>`coalesce(${charges.origin} ->> 'start', '')`;
+
+/** The order in which money goes to charges. */
+export const oldestDueFirst = [charges.dueDate, lessonStart, charges.createdAt, charges.id];

@@ -1,0 +1,112 @@
+import type { Parsed } from '@kursiva/core/contract';
+import type { Charge, CollectionLine } from '@kursiva/core/contract/charges';
+import { id, moment, type Page } from '@kursiva/core/contract/fields';
+import { and, asc, desc, eq, gte, inArray, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { z } from 'zod';
+import type { MemberContext } from '../../../context';
+import { studentNameMatches } from '../../../db/lookups';
+import { totalOf } from '../../../db/queries';
+import { visibleMoney } from '../../../db/scope';
+import { charges } from '../../../db/tables/billing';
+import { students } from '../../../db/tables/students';
+import { readCursor, toPage } from '../../../http/paging';
+import { checkAccount } from '../checkAccount';
+import { hasStatus, isUnpaid, lessonStart } from '../moneySql';
+import { chargeFields, toCharge } from './chargeRecord';
+
+type Filter = Parsed<'listCharges'>;
+
+function matches({ db, scope, today }: MemberContext, filter: Filter): SQL | undefined {
+  const { studentId, planId, status, dueFrom, dueTo, q } = filter;
+  const studentsNamed = () =>
+    db
+      .select({ id: students.id })
+      .from(students)
+      .where(and(eq(students.institutionId, scope.institutionId), studentNameMatches(q)));
+  return and(
+    visibleMoney(scope, charges, filter.branchId),
+    studentId ? eq(charges.studentId, studentId) : undefined,
+    planId ? eq(charges.planId, planId) : undefined,
+    status && hasStatus(status, today),
+    dueFrom ? gte(charges.dueDate, dueFrom) : undefined,
+    dueTo ? lte(charges.dueDate, dueTo) : undefined,
+    q ? inArray(charges.studentId, studentsNamed()) : undefined,
+  );
+}
+
+function keyset(columns: SQLWrapper[], shape: z.ZodType<string[]>, { order, cursor }: Filter) {
+  const last = readCursor(cursor, shape);
+  const isBeyond = order === 'oldest' ? sql`>` : sql`<`;
+  return {
+    afterCursor: last && sql`${columns} ${isBeyond} ${last}`,
+    sorted: columns.map((column) => (order === 'oldest' ? asc(column) : desc(column))),
+  };
+}
+
+const dueDate = z.iso.date().refine((date) => date > '1');
+const lineKey = z.tuple([dueDate, id]);
+const chargeKey = z.tuple([dueDate, id, moment.or(z.literal('')), id]);
+
+export async function listCharges(context: MemberContext, filter: Filter): Promise<Page<Charge>> {
+  const { afterCursor, sorted } = keyset(
+    [charges.dueDate, charges.lineId, lessonStart, charges.id],
+    chargeKey,
+    filter,
+  );
+  const rows = await context.db
+    .select({ charge: chargeFields(context), lineId: charges.lineId, start: lessonStart })
+    .from(charges)
+    .where(and(matches(context, filter), afterCursor))
+    .orderBy(...sorted)
+    .limit(filter.limit + 1);
+  if (rows.length === 0) await checkAccount(context, filter.studentId);
+
+  const page = toPage(rows, filter.limit, ({ charge, lineId, start }) => [
+    charge.dueDate,
+    lineId,
+    start,
+    charge.id,
+  ]);
+  return { ...page, items: page.items.map((row) => toCharge(context, row.charge)) };
+}
+
+export async function listCollections(
+  context: MemberContext,
+  filter: Filter,
+): Promise<Page<CollectionLine>> {
+  const { db } = context;
+  const { afterCursor, sorted } = keyset([charges.dueDate, charges.lineId], lineKey, filter);
+  const line = db
+    .select({
+      // Unpaid lessons come first, so the first charge has the status of the whole line.
+      chargeIds: sql<string[]>`array_agg(${charges.id} order by ${isUnpaid} desc, ${lessonStart})`.as('charge_ids'),
+      amountKurus: totalOf(charges.amountKurus).as('line_amount'),
+      paidKurus: totalOf(charges.paidKurus).as('line_paid'),
+    })
+    .from(charges)
+    .where(and(matches(context, filter), afterCursor))
+    .groupBy(charges.dueDate, charges.lineId)
+    .orderBy(...sorted)
+    .limit(filter.limit + 1)
+    .as('line');
+  const rows = await db
+    .select({
+      charge: chargeFields(context),
+      lineId: charges.lineId,
+      chargeIds: line.chargeIds,
+      amountKurus: line.amountKurus,
+      paidKurus: line.paidKurus,
+    })
+    .from(line)
+    .innerJoin(charges, sql`${charges.id} = line.charge_ids[1]`)
+    .orderBy(...sorted);
+  if (rows.length === 0) await checkAccount(context, filter.studentId);
+
+  const page = toPage(rows, filter.limit, (row) => [row.charge.dueDate, row.lineId]);
+  const items = page.items.map(({ lineId, charge, ...totals }) => ({
+    ...totals,
+    charge: toCharge(context, charge),
+    status: charge.status,
+  }));
+  return { ...page, items };
+}

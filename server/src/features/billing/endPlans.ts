@@ -1,0 +1,80 @@
+import type { LeavingSummary } from '@kursiva/core/contract/students';
+import { sumKurus } from '@kursiva/core/rules/money';
+import { packagesBegun } from '@kursiva/core/rules/pricing';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import type { InstitutionContext, MemberContext } from '../../context';
+import { visibleMoney } from '../../db/scope';
+import { charges, plans } from '../../db/tables/billing';
+import { billPlans } from './billPlans';
+import { isUnpaid, remainingKurus } from './moneySql';
+import { countedLessons } from './planSql';
+import { voidCharges } from './voidCharges';
+
+/** Ends plans today. A package renewal that no lesson has begun is no longer owed. */
+export async function endPlansWhere(
+  context: InstitutionContext,
+  where: SQL | undefined,
+): Promise<number> {
+  const { db, today } = context;
+  const running = await db
+    .select({
+      id: plans.id,
+      packageSize: plans.packageSize,
+      lastPackage: plans.lastPackage,
+      counted: countedLessons,
+    })
+    .from(plans)
+    .where(and(eq(plans.institutionId, context.institution.id), isNull(plans.endedOn), where));
+  const planIds = running.map((plan) => plan.id);
+
+  // A month that has begun is owed even if the sweep has not reached it yet.
+  await billPlans(context, planIds);
+  for (const { id, packageSize, counted, ...plan } of running) {
+    const lastPackage = plan.lastPackage ?? (packageSize && packagesBegun(counted, packageSize));
+    await db
+      .update(plans)
+      .set({ endedOn: today, nextMonthOn: null, lastPackage })
+      .where(eq(plans.id, id));
+  }
+  await billPlans(context, planIds);
+  return running.length;
+}
+
+interface Leaving {
+  studentId: string;
+  /** Leaves only this group, which ends only its plan. */
+  groupId?: string;
+  voidInstalmentsNotDue?: boolean;
+}
+
+type LeavingMoney = Pick<
+  LeavingSummary,
+  'plansEnded' | 'arrearsKurus' | 'instalmentsNotDue' | 'instalmentsNotDueKurus'
+>;
+
+export async function endPlans(
+  context: MemberContext,
+  { studentId, groupId, voidInstalmentsNotDue }: Leaving,
+): Promise<LeavingMoney> {
+  const plansEnded = await endPlansWhere(
+    context,
+    and(eq(plans.studentId, studentId), groupId ? eq(plans.groupId, groupId) : undefined),
+  );
+  const unpaid = await context.db
+    .select({ id: charges.id, origin: charges.origin, dueDate: charges.dueDate, remainingKurus })
+    .from(charges)
+    .where(and(visibleMoney(context.scope, charges), eq(charges.studentId, studentId), isUnpaid));
+  const notDue = unpaid.filter(
+    (charge) => charge.origin.kind === 'instalment' && charge.dueDate > context.today,
+  );
+  const notDueIds = notDue.map((charge) => charge.id);
+  if (voidInstalmentsNotDue) await voidCharges(context, notDueIds, 'student_left');
+
+  const instalmentsNotDueKurus = sumKurus(notDue, (charge) => charge.remainingKurus);
+  return {
+    plansEnded,
+    arrearsKurus: sumKurus(unpaid, (charge) => charge.remainingKurus) - instalmentsNotDueKurus,
+    instalmentsNotDue: notDue.length,
+    instalmentsNotDueKurus,
+  };
+}
