@@ -15,6 +15,7 @@ import {
   reason,
   searchText,
 } from './fields';
+import { reminderState } from './reminders';
 
 export const CHARGE_STATUSES = ['pending', 'overdue', 'paid', 'void'] as const;
 export type ChargeStatus = (typeof CHARGE_STATUSES)[number];
@@ -27,9 +28,6 @@ export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 /** Only a charge that is void as `not_owed` can come back. */
 export const VOID_CAUSES = ['not_owed', 'by_hand', 'student_left', 'plan_removed'] as const;
 export type VoidCause = (typeof VOID_CAUSES)[number];
-
-export const REMINDER_BLOCKS = ['sms_not_set_up', 'no_phone', 'no_opt_in', 'too_soon'] as const;
-export type ReminderBlock = (typeof REMINDER_BLOCKS)[number];
 
 /** Money onto a charge: `paid`, `credit_used`, `retaken`. Off it: `to_credit`, `reversed`. */
 export const MONEY_EVENTS = ['paid', 'credit_used', 'retaken', 'to_credit', 'reversed'] as const;
@@ -62,9 +60,7 @@ export const charge = chargeTitle.extend({
   paidKurus: kurus,
   dueDate: localDate,
   status: z.enum(CHARGE_STATUSES),
-  lastReminderAt: moment.nullable(),
-  /** Why no manual reminder can be sent now. */
-  reminderBlock: z.enum(REMINDER_BLOCKS).nullable(),
+  ...reminderState.shape,
   cardPaymentUnderWay: z.boolean(),
 });
 export type Charge = z.infer<typeof charge>;

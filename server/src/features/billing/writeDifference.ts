@@ -56,7 +56,10 @@ async function followLessons({ db }: InstitutionContext, moved: readonly Owed[])
 }
 
 /** The conflict is a month that an earlier plan for the same group has charged. */
-async function issue({ db, now, userId }: InstitutionContext, owed: readonly Owed[]): Promise<void> {
+async function issue(
+  { db, now, userId }: InstitutionContext,
+  owed: readonly Owed[],
+): Promise<void> {
   if (owed.length === 0) return;
   await db.execute(sql`
     insert into charges (institution_id, branch_id, student_id, plan_id, key, monthly_group_id,

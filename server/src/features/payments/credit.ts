@@ -32,7 +32,10 @@ export async function findCredit(
         holdsCredit,
       ),
     )
-    .orderBy(sql`(select received_at from payments where payments.id = payment_id)`, paymentParts.id);
+    .orderBy(
+      sql`(select received_at from payments where payments.id = payment_id)`,
+      paymentParts.id,
+    );
   if (parts.length === 0) refuse('no_credit');
   return { parts, creditKurus: sumKurus(parts, (part) => part.creditKurus) };
 }

@@ -57,7 +57,9 @@ async function readPayBack(context: MemberContext, id: string): Promise<PayBack>
 function shiftCredit({ db }: MemberContext, payBackId: string, sign: 1 | -1) {
   return db
     .update(paymentParts)
-    .set({ creditKurus: sql`${paymentParts.creditKurus} + ${sign} * ${payBackSources.amountKurus}` })
+    .set({
+      creditKurus: sql`${paymentParts.creditKurus} + ${sign} * ${payBackSources.amountKurus}`,
+    })
     .from(payBackSources)
     .where(and(eq(payBackSources.payBackId, payBackId), eq(payBackSources.partId, paymentParts.id)))
     .returning({ branchId: paymentParts.branchId });
@@ -74,7 +76,13 @@ export async function createPayBack(
   const { id } = found(
     await db
       .insert(payBacks)
-      .values({ ...payBack, institutionId: institution.id, paidOn: today, paidAt: now, paidBy: userId })
+      .values({
+        ...payBack,
+        institutionId: institution.id,
+        paidOn: today,
+        paidAt: now,
+        paidBy: userId,
+      })
       .returning({ id: payBacks.id }),
   );
   const sources = fillInOrder(amountKurus, parts, (part) => part.creditKurus);

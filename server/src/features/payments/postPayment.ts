@@ -59,5 +59,8 @@ export async function postPayment(
 
 /** Leaves the charges as they are. A success may still follow. */
 export async function failPayment(context: InstitutionContext, paymentId: string): Promise<void> {
-  await context.db.update(payments).set({ status: 'failed' }).where(isUnsettled(context, paymentId));
+  await context.db
+    .update(payments)
+    .set({ status: 'failed' })
+    .where(isUnsettled(context, paymentId));
 }

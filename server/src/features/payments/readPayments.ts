@@ -84,9 +84,15 @@ function toPayment(
   };
 }
 
-export async function getPayment(context: MemberContext, payment: { id: string }): Promise<Payment> {
+export async function getPayment(
+  context: MemberContext,
+  payment: { id: string },
+): Promise<Payment> {
   const shown = visibleMoney(context.scope, paymentParts);
-  return toPayment(context, found(await selectPayments(context, shown, eq(payments.id, payment.id))));
+  return toPayment(
+    context,
+    found(await selectPayments(context, shown, eq(payments.id, payment.id))),
+  );
 }
 
 export const timeAndId = z.tuple([moment, id]);

@@ -8,6 +8,7 @@ import { chargeEvents } from '../../db/tables/billing';
 import { paymentParts, payments } from '../../db/tables/payments';
 import { refuse } from '../../http/refuse';
 import { takeMoneyOff } from '../billing/moveMoney';
+import { retractPayment } from '../messages/announcePayment';
 import { getPayment } from './readPayments';
 
 /** Undoes all of a payment: what is on charges, wherever it has gone since, and what is credit. */
@@ -33,5 +34,6 @@ export async function reversePayment(
     .update(payments)
     .set({ reversedAt: now, reversedBy: userId, reversalReason: reason })
     .where(eq(payments.id, id));
+  await retractPayment(context, id);
   return getPayment(context, { id });
 }

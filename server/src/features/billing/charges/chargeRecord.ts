@@ -5,7 +5,7 @@ import type { MemberContext } from '../../../context';
 import { found } from '../../../db/queries';
 import { visibleMoney } from '../../../db/scope';
 import { charges } from '../../../db/tables/billing';
-import { reminderFacts } from '../../messages/reminderFacts';
+import { reminderColumns } from '../../messages/reminderState';
 import { chargeStatus, planLabel } from '../moneySql';
 
 /** A gateway's payment page lasts about this long. */
@@ -26,7 +26,7 @@ export function chargeFields(context: MemberContext) {
     paidKurus: charges.paidKurus,
     dueDate: charges.dueDate,
     status: chargeStatus(context.today),
-    ...reminderFacts(context),
+    ...reminderColumns(context),
     cardPaymentUnderWay: sql<boolean>`charges.id in (
       select unnest(part.charge_ids)
       from payments payment join payment_parts part on part.payment_id = payment.id
@@ -35,17 +35,10 @@ export function chargeFields(context: MemberContext) {
   };
 }
 
-export function toCharge(
-  { zone }: MemberContext,
-  row: Omit<Charge, 'lastReminderAt'> & { lastReminderAt: Date | null },
-): Charge {
-  return { ...row, lastReminderAt: row.lastReminderAt && zone.momentOf(row.lastReminderAt) };
-}
-
 export async function readCharge(context: MemberContext, id: string): Promise<Charge> {
   const rows = await context.db
     .select(chargeFields(context))
     .from(charges)
     .where(and(eq(charges.id, id), visibleMoney(context.scope, charges)));
-  return toCharge(context, found(rows));
+  return found(rows);
 }

@@ -46,13 +46,11 @@ export async function getCharge(
     .where(eq(chargeEvents.chargeId, id))
     .orderBy(chargeEvents.id);
 
-  const events = [{ ...ISSUED, ...found(issuing) }, ...since].map(
-    (event): ChargeEvent => ({
-      ...event,
-      at: zone.momentOf(event.at),
-      amountKurus: event.amountKurus && Math.abs(event.amountKurus),
-      ...(!isStaff(scope.role) && { by: null, reason: null }),
-    }),
-  );
+  const events = [{ ...ISSUED, ...found(issuing) }, ...since].map((event): ChargeEvent => ({
+    ...event,
+    at: zone.momentOf(event.at),
+    amountKurus: event.amountKurus && Math.abs(event.amountKurus),
+    ...(!isStaff(scope.role) && { by: null, reason: null }),
+  }));
   return { ...charge, events };
 }

@@ -12,7 +12,7 @@ import { students } from '../../../db/tables/students';
 import { readCursor, toPage } from '../../../http/paging';
 import { checkAccount } from '../checkAccount';
 import { hasStatus, isUnpaid, lessonStart } from '../moneySql';
-import { chargeFields, toCharge } from './chargeRecord';
+import { chargeFields } from './chargeRecord';
 
 type Filter = Parsed<'listCharges'>;
 
@@ -67,7 +67,7 @@ export async function listCharges(context: MemberContext, filter: Filter): Promi
     start,
     charge.id,
   ]);
-  return { ...page, items: page.items.map((row) => toCharge(context, row.charge)) };
+  return { ...page, items: page.items.map((row) => row.charge) };
 }
 
 export async function listCollections(
@@ -79,7 +79,9 @@ export async function listCollections(
   const line = db
     .select({
       // Unpaid lessons come first, so the first charge has the status of the whole line.
-      chargeIds: sql<string[]>`array_agg(${charges.id} order by ${isUnpaid} desc, ${lessonStart})`.as('charge_ids'),
+      chargeIds: sql<
+        string[]
+      >`array_agg(${charges.id} order by ${isUnpaid} desc, ${lessonStart})`.as('charge_ids'),
       amountKurus: totalOf(charges.amountKurus).as('line_amount'),
       paidKurus: totalOf(charges.paidKurus).as('line_paid'),
     })
@@ -103,10 +105,6 @@ export async function listCollections(
   if (rows.length === 0) await checkAccount(context, filter.studentId);
 
   const page = toPage(rows, filter.limit, (row) => [row.charge.dueDate, row.lineId]);
-  const items = page.items.map(({ lineId, charge, ...totals }) => ({
-    ...totals,
-    charge: toCharge(context, charge),
-    status: charge.status,
-  }));
+  const items = page.items.map(({ lineId, ...row }) => ({ ...row, status: row.charge.status }));
   return { ...page, items };
 }

@@ -94,7 +94,8 @@ export async function priceLessons(
       context,
       and(arePicked, hasPricing.priced, eq(placePlans.planId, planId)),
     );
-    if (picked.length - covered.length > left) refuse('package_has_no_room', { field: 'planId', left });
+    if (picked.length - covered.length > left)
+      refuse('package_has_no_room', { field: 'planId', left });
   }
 
   await context.db
