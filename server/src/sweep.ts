@@ -1,9 +1,11 @@
 import type { Services } from './context';
 import { forgetExpiredSignIns } from './features/access/signIn';
+import { billMonths } from './features/billing/billMonths';
 import { resealDocuments } from './features/documents/resealDocuments';
 import { forgetOldAnswers } from './http/idempotency';
 
 const STEPS: ((services: Services) => Promise<void>)[] = [
+  billMonths,
   forgetOldAnswers,
   forgetExpiredSignIns,
   resealDocuments,
