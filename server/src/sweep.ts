@@ -2,6 +2,8 @@ import type { Services } from './context';
 import { forgetExpiredSignIns } from './features/access/signIn';
 import { billMonths } from './features/billing/billMonths';
 import { resealDocuments } from './features/documents/resealDocuments';
+import { deliverDueSms } from './features/messages/sms/deliverSms';
+import { sweepReminders } from './features/reminders/sweepReminders';
 import { forgetOldAnswers } from './http/idempotency';
 
 const STEPS: ((services: Services) => Promise<void>)[] = [
@@ -9,6 +11,8 @@ const STEPS: ((services: Services) => Promise<void>)[] = [
   forgetOldAnswers,
   forgetExpiredSignIns,
   resealDocuments,
+  sweepReminders,
+  deliverDueSms,
 ];
 
 /**

@@ -14,3 +14,5 @@ export function groupBy<Item, Key>(
   }
   return groups;
 }
+
+export const isNonEmpty = <Item>(items: Item[]): items is NonEmpty<Item> => items.length > 0;

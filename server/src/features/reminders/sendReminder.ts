@@ -1,5 +1,4 @@
 import type { Answer, Parsed } from '@kursiva/core/contract';
-import { groupBy } from '@kursiva/core/rules/groupBy';
 import { and } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { isAnyOf } from '../../db/queries';
@@ -8,10 +7,9 @@ import { charges } from '../../db/tables/billing';
 import { smsMessages } from '../../db/tables/messages';
 import { refuse } from '../../http/refuse';
 import { reminderColumns } from '../messages/reminderState';
-import { draftChargeSms, findChargeRecipients } from '../messages/sms/chargeSms';
+import { findChargeRecipients, queueChargeSms } from '../messages/sms/chargeSms';
 import { loadSmsAllowance } from '../messages/sms/dailyCap';
 import { loadSmsLog } from '../messages/sms/listSms';
-import { queueSms } from '../messages/sms/queueSms';
 
 /** Settled charges are left out of the text. Any other obstacle stops all of it. */
 async function refuseIfBlocked(context: MemberContext, chargeIds: string[]): Promise<void> {
@@ -35,10 +33,7 @@ export async function sendReminder(
   if (sentToday >= dailyCap) refuse('reminder_cap_reached', { limit: dailyCap });
 
   const recipients = await findChargeRecipients(context.db, isAnyOf(charges.id, chargeIds));
-  const drafts = [...groupBy(recipients, (row) => row.parentId).values()].map((rows) =>
-    draftChargeSms(context, 'manual_reminder', rows),
-  );
-  const messageIds = await queueSms(context, drafts);
+  const messageIds = await queueChargeSms(context, 'manual_reminder', recipients);
   const log = await loadSmsLog(context, isAnyOf(smsMessages.id, messageIds), messageIds.length);
   return { lastReminderAt: context.zone.momentOf(context.now), messages: log.items };
 }

@@ -44,12 +44,16 @@ function previews(
   };
 }
 
-export async function getReminderSettings(context: InstitutionContext): Promise<ReminderSettings> {
+export async function loadChoices(context: InstitutionContext): Promise<ReminderChoices> {
   const [stored] = await context.db
     .select()
     .from(reminderSettings)
     .where(eq(reminderSettings.institutionId, context.institution.id));
-  const choices = stored ? reminderChoices.parse(stored) : USUAL_CHOICES;
+  return stored ? reminderChoices.parse(stored) : USUAL_CHOICES;
+}
+
+export async function getReminderSettings(context: InstitutionContext): Promise<ReminderSettings> {
+  const choices = await loadChoices(context);
   return {
     ...choices,
     ...(await loadSmsAllowance(context)),

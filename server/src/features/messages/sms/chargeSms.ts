@@ -1,5 +1,5 @@
 import { DAY_MS } from '@kursiva/core/rules/dates';
-import type { NonEmpty } from '@kursiva/core/rules/groupBy';
+import { groupBy, type NonEmpty } from '@kursiva/core/rules/groupBy';
 import { firstSendingTime } from '@kursiva/core/rules/sendingWindow';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { InstitutionContext } from '../../../context';
@@ -7,7 +7,7 @@ import type { Db } from '../../../db/connect';
 import { charges } from '../../../db/tables/billing';
 import type { ChargeTopic } from '../../../db/tables/messages';
 import { parentLinks, parents, students } from '../../../db/tables/students';
-import { subjectsOf, type SmsDraft } from './queueSms';
+import { queueSms, subjectsOf, type SmsDraft } from './queueSms';
 import { reachableParent, recipientColumns } from './recipients';
 import { debtText } from './texts';
 
@@ -51,4 +51,16 @@ export function draftChargeSms(
     nextTryAt: topic === 'manual_reminder' ? now : firstSendingTime(now, zone),
     expiresAt: new Date(now.getTime() + DAY_MS),
   };
+}
+
+export function queueChargeSms(
+  context: InstitutionContext,
+  topic: ChargeTopic,
+  recipients: ChargeRecipient[],
+): Promise<string[]> {
+  const byParent = [...groupBy(recipients, (row) => row.parentId).values()];
+  return queueSms(
+    context,
+    byParent.map((rows) => draftChargeSms(context, topic, rows)),
+  );
 }
