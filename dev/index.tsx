@@ -1,8 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/App';
+import { localNotifier } from './localNotifier';
 
 function DevApp() {
-  return <App />;
+  return <App notifier={localNotifier} />;
 }
 
 registerRootComponent(DevApp);

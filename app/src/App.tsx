@@ -10,6 +10,8 @@ import { keepInStep, restoreStores } from '@/api/keepInStep';
 import { OverlayProvider, ScreenBannersContext } from '@/components';
 import { StatusBanners } from '@/components/data';
 import { fontAssets } from '@/constants/fontAssets';
+import type { Notifier } from '@/features/messages/notifier';
+import { useNotifier } from '@/features/messages/useNotifier';
 import { deviceLanguage, i18n } from '@/i18n';
 import { Navigation } from '@/navigation/Navigation';
 import { RootStack } from '@/navigation/RootStack';
@@ -33,10 +35,11 @@ function useChosenLanguage(): void {
   }, [language]);
 }
 
-export function App() {
+export function App({ notifier }: { notifier?: Notifier }) {
   const [fontsLoaded, fontError] = useFonts(fontAssets);
   const restored = useRestoredStores();
   useChosenLanguage();
+  useNotifier(notifier);
   if (!restored || !(fontsLoaded || fontError)) return null;
 
   return (

@@ -15,6 +15,9 @@
 // Charges and payments
 
 // Messages
+export { NotificationsScreen as Notifications } from '@/features/messages/NotificationsScreen';
+export { SmsLogScreen as SmsLog } from '@/features/messages/SmsLogScreen';
+export { ReminderSettingsScreen as ReminderSettings } from '@/features/reminders/ReminderSettingsScreen';
 
 // Card payment
 
