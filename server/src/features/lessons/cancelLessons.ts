@@ -3,6 +3,7 @@ import { and } from 'drizzle-orm';
 import type { InstitutionContext, MemberContext } from '../../context';
 import { isAnyOf } from '../../db/queries';
 import { lessons } from '../../db/tables/lessons';
+import { billLessons } from '../billing/billLessons';
 import { announceLessons } from '../messages/announceLessons';
 import { syncBookings } from './bookings';
 import { getLesson } from './getLesson';
@@ -25,6 +26,7 @@ export async function cancelLessons(
   await syncBookings(context, cancelledIds);
   await openItemsFor(context, cancelledIds);
   await reopenItemsServedBy(context, cancelledIds);
+  await billLessons(context, cancelledIds);
   await announceLessons(context, 'cancelled', cancelled);
 }
 

@@ -5,6 +5,7 @@ import { sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { arrayOf } from '../../db/queries';
 import { refuse } from '../../http/refuse';
+import { choosePlan } from '../billing/choosePlan';
 import { announceLessons } from '../messages/announceLessons';
 import { addBookings } from './bookings';
 import { draftLessons, type LessonDraft } from './draftLessons';
@@ -73,5 +74,7 @@ export async function createLessons(
 ): Promise<Answer<'createLessons'>> {
   const draft = await draftLessons(context, input);
   const lessonIds = await bookDraft(context, draft);
+  const { planId, studentId } = input;
+  if (planId && studentId) await choosePlan(context, { lessonIds, studentId, planId });
   return { lessons: await loadLessonsById(context, lessonIds), closedDays: draft.closedDays };
 }

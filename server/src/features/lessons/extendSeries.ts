@@ -1,13 +1,16 @@
 import type { Answer, Parsed } from '@kursiva/core/contract';
 import { at, dateOf, timeOf } from '@kursiva/core/rules/dates';
 import { latestSeriesEnd, plusWeeks } from '@kursiva/core/rules/recurrence';
-import { eq, max } from 'drizzle-orm';
+import { and, eq, max } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { MemberContext } from '../../context';
+import { placePlans, plans } from '../../db/tables/billing';
 import { lessons } from '../../db/tables/lessons';
 import { refuse } from '../../http/refuse';
-import { draftLessons, type LessonDraft } from './draftLessons';
+import { choosePlan } from '../billing/choosePlan';
+import { isLive } from '../billing/planSql';
 import { bookDraft, checkDraft } from './createLessons';
+import { draftLessons, type LessonDraft } from './draftLessons';
 import { loadLesson, loadLessonsById } from './loadLessons';
 import { findLesson, type StoredLesson } from './storedLessons';
 
@@ -50,6 +53,21 @@ async function draftExtension(
   };
 }
 
+/** The new weeks are billed under the plan of the lesson that they copy, while it is live. */
+async function carryPlanOver(
+  context: MemberContext,
+  { id, studentId }: StoredLesson,
+  lessonIds: string[],
+) {
+  if (!studentId) return;
+  const [plan] = await context.db
+    .select({ id: plans.id })
+    .from(placePlans)
+    .innerJoin(plans, eq(plans.id, placePlans.planId))
+    .where(and(eq(placePlans.lessonId, id), isLive));
+  if (plan) await choosePlan(context, { lessonIds, studentId, planId: plan.id });
+}
+
 export async function checkExtension(context: MemberContext, input: Extension) {
   const model = await findLesson(context, input.id);
   return checkDraft(context, await draftExtension(context, model, input));
@@ -62,6 +80,7 @@ export async function extendSeries(
   const model = await findLesson(context, input.id);
   const draft = await draftExtension(context, model, input);
   const lessonIds = await bookDraft(context, draft);
+  await carryPlanOver(context, model, lessonIds);
   if (!model.seriesId) {
     await context.db
       .update(lessons)

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { InstitutionContext } from '../../context';
 import { isAnyOf } from '../../db/queries';
 import { lessons } from '../../db/tables/lessons';
+import { billLessons } from '../billing/billLessons';
 
 /**
  * Follows a change to marks or rosters through: a lesson is done while all of its places are
@@ -24,4 +25,5 @@ export async function settleLessons(
     )
     update makeup_items set status = case changed.status when 'done' then 'closed' else 'scheduled' end
     from changed where new_lesson_id = changed.id`);
+  await billLessons(context, lessonIds);
 }
