@@ -3,6 +3,9 @@
 // Access
 
 // Homes and reports
+export { DashboardScreen as Dashboard } from '@/features/reports/dashboard/DashboardScreen';
+export { ReportsScreen as Reports } from '@/features/reports/report/ReportsScreen';
+export { TeacherHomeScreen as TeacherHome } from '@/features/reports/teacher/TeacherHomeScreen';
 
 // Calendar and lesson editor
 

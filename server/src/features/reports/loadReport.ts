@@ -5,7 +5,7 @@ import { attendanceRate } from '@kursiva/core/rules/attendance';
 import { firstDayOf, lastDayOf, monthOf, type LocalDate } from '@kursiva/core/rules/dates';
 import { sumKurus } from '@kursiva/core/rules/money';
 import { monthsOf, type Period } from '@kursiva/core/rules/reportPeriod';
-import { and, between, desc, eq, gte, lt, ne, type Column } from 'drizzle-orm';
+import { and, between, desc, eq, gte, lt, type Column } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { countOf, found, totalOf } from '../../db/queries';
 import { visibleLessons, visibleMoney } from '../../db/scope';
@@ -14,6 +14,7 @@ import { teachers } from '../../db/tables/institution';
 import { lessons, places } from '../../db/tables/lessons';
 import { takings } from '../../db/tables/payments';
 import { collectedTotal, dueTotal } from '../billing/moneySql';
+import { markCounts } from '../lessons/studentHistory';
 
 type Filter = Parsed<'getReport'>;
 
@@ -54,7 +55,7 @@ async function attendanceIn(context: MemberContext, filter: Filter) {
       .select({ present: marked('present'), absent: marked('absent'), excused: marked('excused') })
       .from(lessons)
       .innerJoin(places, eq(places.lessonId, lessons.id))
-      .where(and(lessonsInPeriod(context, filter), ne(lessons.status, 'cancelled'))),
+      .where(and(lessonsInPeriod(context, filter), markCounts)),
   );
   return { ...marks, rate: attendanceRate(marks) };
 }
