@@ -11,6 +11,7 @@ import { refuseClashes } from './findClashes';
 import { getLesson } from './getLesson';
 import { scheduleItemsFor, withdrawItemsOf } from './makeups/itemChanges';
 import { slotOf } from './moveLessons';
+import { unlinkFromClosedDays } from './planning/closedDayLinks';
 import { settleLessons } from './settleLessons';
 import { findLesson, selectLessons } from './storedLessons';
 
@@ -57,6 +58,7 @@ export async function restoreLessons(context: MemberContext, lessonIds: string[]
   await refuseClashes(context, restored.map(slotOf));
 
   await context.db.update(lessons).set({ status: 'scheduled', cancelReason: null }).where(chosen);
+  await unlinkFromClosedDays(context, lessonIds);
   await addBookings(context, lessonIds);
   await scheduleItemsFor(context, lessonIds);
   await settleLessons(context, lessonIds);
