@@ -26,6 +26,30 @@ export function useDisabledReason(name: EndpointName): string | undefined {
 /** Not a UUID, which browsers make only for pages served over HTTPS. */
 const newKey = () => getRandomValues(new Uint32Array(4)).join('-');
 
+/** A write with its whole outcome. A second attempt while one is under way has none. */
+export function useAttempt<Name extends EndpointName>(name: Name) {
+  const disabledReason = useDisabledReason(name);
+  const [busy, setBusy] = useState(false);
+  const underWay = useRef(false);
+  // Kept until the write succeeds, so that a retry after a lost answer is not carried out twice.
+  const key = useRef<string>(undefined);
+
+  async function attempt(input: Input<Name>, file?: Blob) {
+    if (underWay.current) return undefined;
+    const idempotencyKey = key.current ?? newKey();
+    key.current = idempotencyKey;
+    underWay.current = true;
+    setBusy(true);
+    const outcome = await call(name, input, { idempotencyKey, file });
+    underWay.current = false;
+    setBusy(false);
+    if (outcome.ok || outcome.refusal.code === 'idempotency_conflict') key.current = undefined;
+    return outcome;
+  }
+
+  return { attempt, busy, disabledReason };
+}
+
 export interface Write<Name extends EndpointName> {
   /** Gives the answer, or nothing if the write was refused or is already under way. */
   send: (input: Input<Name>, file?: Blob) => Promise<Answer<Name> | undefined>;
@@ -43,27 +67,15 @@ export function useWrite<Name extends EndpointName>(
   { onRefused }: WriteOptions = {},
 ): Write<Name> {
   const format = useFormat();
-  const disabledReason = useDisabledReason(name);
-  const [busy, setBusy] = useState(false);
-  const underWay = useRef(false);
-  // Kept until the write succeeds, so that a retry after a lost answer is not carried out twice.
-  const key = useRef<string>(undefined);
+  const { attempt, ...state } = useAttempt(name);
 
   async function send(input: Input<Name>, file?: Blob) {
-    if (underWay.current) return undefined;
-    const idempotencyKey = key.current ?? newKey();
-    key.current = idempotencyKey;
-    underWay.current = true;
-    setBusy(true);
-    const outcome = await call(name, input, { idempotencyKey, file });
-    underWay.current = false;
-    setBusy(false);
-    if (outcome.ok || outcome.refusal.code === 'idempotency_conflict') key.current = undefined;
-    if (outcome.ok) return outcome.answer;
+    const outcome = await attempt(input, file);
+    if (!outcome || outcome.ok) return outcome?.answer;
     if (onRefused) onRefused(outcome.refusal);
     else toast(format.refusal(outcome.refusal), 'danger');
     return undefined;
   }
 
-  return { send, busy, disabledReason };
+  return { send, ...state };
 }

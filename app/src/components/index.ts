@@ -1,5 +1,6 @@
 export { Avatar } from './Avatar';
 export { Button, type ButtonProps } from './Button';
+export { CallButton } from './CallButton';
 export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { EmptyState, Failed, type EmptyStateProps } from './EmptyState';

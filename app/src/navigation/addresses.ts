@@ -61,11 +61,11 @@ export const ADDRESSES: Record<RouteName, Address> = {
 
   Collections: { path: 'collections', visitors: STAFF },
   FamilyPayments: { path: 'payments', visitors: FAMILY },
-  PlanEditor: { path: 'plans/edit', visitors: STAFF },
+  PlanEditor: { path: 'students/:studentId/plans/new', visitors: STAFF },
   ChargeDetail: { path: 'charges/:chargeId', visitors: STAFF_AND_FAMILY },
   PaymentDetail: { path: 'payments/:paymentId', visitors: STAFF_AND_FAMILY },
-  PlanDetail: { path: 'plans/:planId', visitors: STAFF },
-  OneOffCharge: { path: 'charges/new', visitors: STAFF },
+  PlanDetail: { path: 'students/:studentId/plans/:planId', visitors: STAFF },
+  OneOffCharge: { path: 'students/:studentId/charges/new', visitors: STAFF },
   Statement: { path: 'statements/:studentId', visitors: STAFF_AND_FAMILY },
   NotPriced: { path: 'collections/not-priced', visitors: STAFF },
   Receivables: { path: 'collections/receivables', visitors: STAFF },
@@ -95,7 +95,7 @@ export const ADDRESSES: Record<RouteName, Address> = {
   },
   StudentEditor: { path: 'students/edit', visitors: STAFF },
   StudentLeaving: { path: 'students/:studentId/leave', visitors: STAFF, parse: { erase: flag } },
-  ParentEditor: { path: 'parents/edit', visitors: STAFF },
+  ParentEditor: { path: 'students/:studentId/parents/edit', visitors: STAFF },
 
   More: { path: 'more', visitors: STAFF },
   Settings: { path: 'settings', visitors: STAFF },

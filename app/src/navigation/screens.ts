@@ -1,6 +1,10 @@
 // Each screen, exported under its route's name.
 
 // Access
+export { AccountScreen as Account } from '@/features/access/account/AccountScreen';
+export { InviteScreen as Invite } from '@/features/access/invitations/InviteScreen';
+export { NoMembershipScreen as NoMembership } from '@/features/access/signIn/NoMembershipScreen';
+export { SignInScreen as SignIn } from '@/features/access/signIn/SignInScreen';
 
 // Homes and reports
 export { DashboardScreen as Dashboard } from '@/features/reports/dashboard/DashboardScreen';
@@ -27,6 +31,19 @@ export { ReminderSettingsScreen as ReminderSettings } from '@/features/reminders
 // Documents
 
 // Students
+export { ParentEditorScreen as ParentEditor } from '@/features/students/parents/ParentEditorScreen';
+export { StudentEditorScreen as StudentEditor } from '@/features/students/StudentEditorScreen';
+export { StudentFileScreen as StudentFile } from '@/features/students/StudentFileScreen';
+export { StudentLeavingScreen as StudentLeaving } from '@/features/students/StudentLeavingScreen';
+export { StudentsScreen as Students } from '@/features/students/StudentsScreen';
 
 // Institution
-export {};
+export { InstitutionDetailsScreen as InstitutionDetails } from '@/features/institution/InstitutionDetailsScreen';
+export { InstitutionSetupScreen as InstitutionSetup } from '@/features/institution/InstitutionSetupScreen';
+export { MoreScreen as More } from '@/features/institution/MoreScreen';
+export { SettingsScreen as Settings } from '@/features/institution/SettingsScreen';
+export { BranchEditorScreen as BranchEditor } from '@/features/institution/staff/BranchEditorScreen';
+export { ManagerEditorScreen as ManagerEditor } from '@/features/institution/staff/ManagerEditorScreen';
+export { StaffAndBranchesScreen as StaffAndBranches } from '@/features/institution/staff/StaffAndBranchesScreen';
+export { TeacherDetailScreen as TeacherDetail } from '@/features/institution/staff/TeacherDetailScreen';
+export { TeacherEditorScreen as TeacherEditor } from '@/features/institution/staff/TeacherEditorScreen';

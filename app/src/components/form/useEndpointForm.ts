@@ -9,7 +9,7 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
-import { useWrite } from '@/api/useWrite';
+import { useAttempt } from '@/api/useWrite';
 import { useFormat } from '@/i18n/useFormat';
 import { checkDraft, type Draft } from './checkDraft';
 
@@ -22,8 +22,11 @@ interface FormOptions<Name extends EndpointName, Values> {
   /** Needed where the values are not the endpoint's input as they stand. */
   toInput?: (values: Values) => Draft<Name>;
   onSaved?: (answer: Answer<Name>, values: Values) => unknown;
-  /** Answers true for a refusal that the screen shows in its own way. */
-  onRefused?: (refusal: Refusal) => boolean;
+  /**
+   * Answers true for a refusal that the screen shows in its own way. `resubmit` sends the form
+   * again with more input, such as a confirmation.
+   */
+  onRefused?: (refusal: Refusal, resubmit: (more: Draft<Name>) => void) => boolean;
 }
 
 export interface EndpointForm<Values extends FieldValues> extends Pick<
@@ -48,7 +51,8 @@ export function useEndpointForm<Name extends EndpointName, Values extends FieldV
   const [shownFields] = useState(() => new Set<string>());
   const savedValues = useRef<string>(undefined);
 
-  const check = (typed: Values) => checkDraft(name, toInput?.(typed) ?? typed);
+  const check = (typed: Values, more?: Draft<Name>) =>
+    checkDraft(name, { ...(toInput?.(typed) ?? typed), ...more });
 
   const errorsFor = (fields: Record<string, Refusal>) =>
     Object.entries(fields).map(([path, refusal]) => ({
@@ -69,23 +73,26 @@ export function useEndpointForm<Name extends EndpointName, Values extends FieldV
       },
     });
 
-  const { send, busy, disabledReason } = useWrite(name, {
-    onRefused(refusal) {
-      if (onRefused?.(refusal)) return;
-      const fields = refusal.fields ?? { [refusal.field ?? NOTICE]: refusal };
-      for (const { place, error } of errorsFor(fields)) {
-        setError(place as Path<Values>, error, { shouldFocus: true });
-      }
-    },
-  });
+  const { attempt, busy, disabledReason } = useAttempt(name);
 
-  async function save(typed: Values) {
-    const checked = check(typed);
-    const answer = 'input' in checked ? await send(checked.input) : undefined;
-    if (answer === undefined) return;
+  function show(refusal: Refusal) {
+    const fields = refusal.fields ?? { [refusal.field ?? NOTICE]: refusal };
+    for (const { place, error } of errorsFor(fields)) {
+      setError(place as Path<Values>, error, { shouldFocus: true });
+    }
+  }
+
+  async function save(typed: Values, more?: Draft<Name>): Promise<void> {
+    const checked = check(typed, more);
+    const outcome = 'input' in checked ? await attempt(checked.input) : undefined;
+    if (!outcome) return;
+    if (!outcome.ok) {
+      if (!onRefused?.(outcome.refusal, (added) => void save(typed, added))) show(outcome.refusal);
+      return;
+    }
     reset(getValues(), { keepDirtyValues: false, keepFieldsRef: true });
     savedValues.current = JSON.stringify(getValues());
-    await onSaved?.(answer, typed);
+    await onSaved?.(outcome.answer, typed);
   }
 
   return {
@@ -93,7 +100,7 @@ export function useEndpointForm<Name extends EndpointName, Values extends FieldV
     getValues,
     setValue,
     clearErrors,
-    submit: () => void handleSubmit(save)(),
+    submit: () => void handleSubmit((typed) => save(typed))(),
     busy,
     disabledReason,
     isSaved: () => savedValues.current === JSON.stringify(getValues()),

@@ -25,3 +25,19 @@ export function useBranchId(): string | undefined {
   const chosen = usePreferences((preferences) => preferences.branchId);
   return chosen && (role === 'owner' || branchIds.includes(chosen)) ? chosen : undefined;
 }
+
+/** Names branches by their ids, leaving out those that the reader may not see. */
+export function useBranchNames(): (branchIds: string[]) => string {
+  const branches = useBranches() ?? [];
+  return (branchIds) =>
+    branches
+      .filter(({ id }) => branchIds.includes(id))
+      .map(({ name }) => name)
+      .join(', ');
+}
+
+/** The branch that a new record starts in: the filtered one, or the only one. */
+export function useLikelyBranchId(): string | undefined {
+  const branches = useBranches();
+  return useBranchId() ?? (branches?.length === 1 ? branches[0]?.id : undefined);
+}

@@ -3,7 +3,7 @@
 // Lessons
 
 // Parents
-export {};
+export { ParentsTab as StudentParents } from './parents/ParentsTab';
 
 // Plan
 

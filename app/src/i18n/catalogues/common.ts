@@ -19,6 +19,7 @@ export const en = {
   name: 'Name',
   fullName: 'Full name',
   phone: 'Mobile number',
+  noPhone: 'No phone number',
   branch: 'Branch',
   branches: 'Branches',
   allBranches: 'All branches',
@@ -53,6 +54,8 @@ export const en = {
   trialDaysLeft_one: 'Trial: {{count}} day left',
   trialDaysLeft_other: 'Trial: {{count}} days left',
   readOnly: 'Read-only',
+  call: 'Call {{name}}',
+  cannotCall: 'This device cannot make calls.',
 };
 
 export const tr: typeof en = {
@@ -76,6 +79,7 @@ export const tr: typeof en = {
   name: 'Ad',
   fullName: 'Ad soyad',
   phone: 'Cep telefonu',
+  noPhone: 'Telefon numarası yok',
   branch: 'Şube',
   branches: 'Şubeler',
   allBranches: 'Tüm şubeler',
@@ -110,4 +114,6 @@ export const tr: typeof en = {
   trialDaysLeft_one: 'Deneme süresi: {{count}} gün kaldı',
   trialDaysLeft_other: 'Deneme süresi: {{count}} gün kaldı',
   readOnly: 'Salt okunur',
+  call: 'Ara: {{name}}',
+  cannotCall: 'Bu cihaz arama yapamıyor.',
 };

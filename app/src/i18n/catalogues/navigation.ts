@@ -15,6 +15,11 @@ export const en = {
   reports: 'Reports',
   staff: 'Staff and branches',
   settings: 'Settings',
+  makeupPoolHint: 'Cancelled lessons waiting for a new time',
+  groupsHint: 'Members, capacity and schedules',
+  reportsHint: 'Collections, attendance and lessons',
+  staffHint: 'Teachers, rooms and opening hours',
+  settingsHint: 'Closed days, reminders and SMS',
 };
 
 export const tr: typeof en = {
@@ -34,4 +39,9 @@ export const tr: typeof en = {
   reports: 'Raporlar',
   staff: 'Ekip ve şubeler',
   settings: 'Ayarlar',
+  makeupPoolHint: 'Yeni saat bekleyen iptal edilmiş dersler',
+  groupsHint: 'Üyeler, kontenjan ve ders programı',
+  reportsHint: 'Tahsilat, devam ve ders sayıları',
+  staffHint: 'Öğretmenler, derslikler ve saatler',
+  settingsHint: 'Tatil günleri, hatırlatmalar ve SMS',
 };

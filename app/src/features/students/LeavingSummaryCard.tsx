@@ -1,0 +1,26 @@
+import type { LeavingSummary } from '@kursiva/core/contract/students';
+import { useTranslation } from 'react-i18next';
+import { Card, Divider, KeyValue } from '@/components';
+import { useFormat } from '@/i18n/useFormat';
+
+export function LeavingSummaryCard({ summary }: { summary: LeavingSummary }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card>
+      <KeyValue
+        label={t('students.leaving.lessons')}
+        value={format.count(summary.lessonsRemoved)}
+      />
+      <KeyValue label={t('students.leaving.groups')} value={summary.groupsLeft.join(', ') || '0'} />
+      <KeyValue label={t('students.leaving.plans')} value={format.count(summary.plansEnded)} />
+      <KeyValue label={t('students.leaving.makeups')} value={format.count(summary.makeupsClosed)} />
+      <Divider />
+      <KeyValue
+        label={t('students.leaving.arrears')}
+        value={format.money(summary.arrearsKurus)}
+        tone={summary.arrearsKurus > 0 ? 'danger' : undefined}
+      />
+    </Card>
+  );
+}
