@@ -1,4 +1,4 @@
-import type { LocalDate, LocalDateTime, LocalMonth, LocalTime } from '@kursiva/core/rules/dates';
+import type { LocalDate, LocalDateTime, LocalMonth } from '@kursiva/core/rules/dates';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -29,7 +29,8 @@ export type Routes = {
   Calendar:
     | {
         date?: LocalDate;
-        time?: LocalTime;
+        /** Scrolled into view. */
+        lessonId?: string;
         teacherId?: string;
         room?: string;
         roomBranchId?: string;
@@ -43,7 +44,8 @@ export type Routes = {
         groupId?: string;
         room?: string;
         start?: LocalDateTime;
-        durationMin?: number;
+        /** The day to start on, where no time was tapped. */
+        date?: LocalDate;
         /** Books a make-up of this lost lesson: for these of its items, or all the open ones. */
         makeupOf?: string;
         makeupItemIds?: string[];

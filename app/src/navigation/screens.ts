@@ -12,6 +12,8 @@ export { ReportsScreen as Reports } from '@/features/reports/report/ReportsScree
 export { TeacherHomeScreen as TeacherHome } from '@/features/reports/teacher/TeacherHomeScreen';
 
 // Calendar and lesson editor
+export { CalendarScreen as Calendar } from '@/features/lessons/calendar/CalendarScreen';
+export { LessonEditorScreen as LessonEditor } from '@/features/lessons/editor/LessonEditorScreen';
 
 // Lessons and make-ups
 

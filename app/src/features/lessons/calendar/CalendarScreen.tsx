@@ -1,0 +1,106 @@
+import { isStaff } from '@kursiva/core/contract/endpoint';
+import { localDate } from '@kursiva/core/contract/fields';
+import { at, mondayOf, plusDays, timeAt } from '@kursiva/core/rules/dates';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Screen, Skeleton, Stack, useIsWide } from '@/components';
+import { Loaded } from '@/components/data';
+import { space } from '@/constants/theme';
+import { useFormat } from '@/i18n/useFormat';
+import type { ScreenProps } from '@/navigation/routes';
+import { useNow } from '@/store/clock';
+import { useMembership } from '@/store/session';
+import { CalendarActions } from './CalendarActions';
+import { ClosedDayNotice } from './ClosedDayNotice';
+import { NoLessons, NoTeachers } from './emptyStates';
+import { FilterChips } from './FilterChips';
+import { FloatingActions } from './FloatingActions';
+import { Grid } from './Grid';
+import { dayColumns, hoursShown, teacherColumns, type Column, type Timetable } from './timetable';
+import { NO_ROOM, useFilters, useTimetable, type CalendarView } from './useTimetable';
+import { WeekTiles } from './WeekTiles';
+
+const NOTHING_YET: Timetable = { lessons: [], teachers: [], branches: [], closedDays: [] };
+
+export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isWide = useIsWide();
+  const { today } = useNow();
+  const staff = isStaff(useMembership().role);
+  const view = route.params ?? {};
+  const date = localDate.safeParse(view.date).data ?? today;
+  const monday = mondayOf(date);
+  const filters = useFilters(view);
+  const read = useTimetable(monday, filters);
+
+  const timetable = read.data ?? NOTHING_YET;
+  const week = Array.from({ length: 7 }, (_, day) => plusDays(monday, day));
+  const days = dayColumns(timetable, week);
+  const showsWeek = !staff || Boolean(filters.teacher ?? filters.room);
+  const columns = showsWeek
+    ? days
+    : days.flatMap((day) => (day.date === date ? teacherColumns(timetable, day) : []));
+
+  const show = (change: CalendarView) => navigation.setParams({ lessonId: undefined, ...change });
+  const filtered = {
+    branchId: filters.roomBranch?.id ?? filters.branchId,
+    teacherId: filters.teacher?.id,
+    room: filters.room,
+  };
+  const planAt = (column: Column, minute: number) =>
+    navigation.navigate('LessonEditor', {
+      ...filtered,
+      teacherId: column.teacher?.id ?? filtered.teacherId,
+      start: at(column.date, timeAt(minute)),
+    });
+  const openColumn = (column: Column) =>
+    show({ date: column.date, teacherId: column.teacher?.id, ...NO_ROOM });
+  const controls = {
+    date,
+    filters,
+    onChange: show,
+    onPlan: () => navigation.navigate('LessonEditor', { ...filtered, date }),
+  };
+
+  const grid = (
+    <Stack grow style={styles.edgeToEdge}>
+      <Grid
+        columns={columns}
+        hours={hoursShown(timetable.branches, days)}
+        focus={{
+          key: JSON.stringify([date, filtered, view.lessonId]),
+          date,
+          lessonId: view.lessonId,
+        }}
+        namesTeachers={Boolean(filters.room)}
+        onPlan={staff ? planAt : undefined}
+        onOpenColumn={staff ? openColumn : undefined}
+      />
+      {columns.every(({ live }) => live.length === 0) && <NoLessons />}
+      <FloatingActions {...controls} columns={columns} />
+    </Stack>
+  );
+  const withoutColumns = filters.teachers ? <NoTeachers /> : <Skeleton />;
+
+  return (
+    <Screen
+      title={t('calendar.title')}
+      subtitle={format.dateRange(monday, plusDays(monday, 6))}
+      actions={<CalendarActions {...controls} />}
+      scroll={false}
+      fullWidth
+    >
+      <FilterChips filters={filters} onChange={show} />
+      {!(isWide && showsWeek) && (
+        <WeekTiles days={days} chosen={date} onChoose={(chosen) => show({ date: chosen })} />
+      )}
+      <ClosedDayNotice timetable={timetable} dates={showsWeek ? week : [date]} />
+      <Loaded read={read}>{() => (columns.length > 0 ? grid : withoutColumns)}</Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -space.gutter, marginTop: -space.small },
+});

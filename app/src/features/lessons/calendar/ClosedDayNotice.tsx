@@ -1,0 +1,35 @@
+import { closureOn } from '@kursiva/core/rules/closedDays';
+import type { LocalDate } from '@kursiva/core/rules/dates';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components';
+import { useFormat } from '@/i18n/useFormat';
+import type { Timetable } from './timetable';
+
+/** Names what is closed on the days in view, also where it is only one of several branches. */
+export function ClosedDayNotice({
+  timetable,
+  dates,
+}: {
+  timetable: Timetable;
+  dates: LocalDate[];
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { branches, closedDays } = timetable;
+  const lines = closedDays.flatMap((day) => {
+    const branch = branches.find(({ id }) => id === day.branchId);
+    if ((day.branchId && !branch) || !dates.some((date) => closureOn([day], date))) return [];
+    const first = [
+      format.dayMonth(day.firstDay),
+      day.fromTime && t('calendar.closedFrom', { time: day.fromTime }),
+    ]
+      .filter(Boolean)
+      .join(' ');
+    const period =
+      day.firstDay === day.lastDay ? first : `${first} – ${format.dayMonth(day.lastDay)}`;
+    return [`${t('calendar.closed')}: ${day.name}`, branches.length > 1 && branch?.name, period]
+      .filter(Boolean)
+      .join(' · ');
+  });
+  return lines.length > 0 && <Notice tone="neutral" icon="lock-closed" text={lines.join('\n')} />;
+}

@@ -1,0 +1,123 @@
+import type { Lesson } from '@kursiva/core/contract/lessonRecords';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon, Row, Text, Touchable } from '@/components';
+import { colors, radius, space, tones } from '@/constants/theme';
+import { useFormat } from '@/i18n/useFormat';
+import { placeOf, type Scale } from './scale';
+import type { Block } from './timetable';
+
+const LOOKS = {
+  done: { tone: 'neutral', icon: 'checkmark' },
+  unmarked: { tone: 'danger', icon: 'alert-circle-outline' },
+  makeup: { tone: 'warning', icon: 'repeat' },
+  group: { tone: 'info', icon: 'people' },
+  private: { tone: 'accent', icon: undefined },
+} as const;
+
+/** From these lengths a block has room for a second and a third line. */
+const MINUTES_FOR = { detail: 30, time: 45, longTitle: 75 };
+
+function kindOf(lesson: Lesson, hasEnded: boolean) {
+  if (lesson.status === 'done') return 'done';
+  if (hasEnded && lesson.roster.length > 0) return 'unmarked';
+  if (lesson.makeupOfId) return 'makeup';
+  return lesson.groupId ? 'group' : 'private';
+}
+
+interface LessonBlockProps {
+  block: Block;
+  scale: Scale;
+  hasEnded: boolean;
+  /** In a room's week the room is known, and the teacher is not. */
+  namesTeacher: boolean;
+}
+
+export function LessonBlock({ block, scale, hasEnded, namesTeacher }: LessonBlockProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { lesson } = block;
+  const minutes = block.to - block.from;
+  const { top, height } = placeOf(scale, block);
+  const kind = kindOf(lesson, hasEnded);
+  const { tone, icon } = LOOKS[kind];
+
+  const title = lesson.title;
+  const time = format.timeRange(lesson.start, lesson.durationMin);
+  const seats = lesson.groupCapacity && `${lesson.roster.length}/${lesson.groupCapacity}`;
+  const note = lesson.makeupOfId ? t('calendar.makeup') : seats;
+  const detail = [note, namesTeacher ? lesson.teacherName : lesson.room]
+    .filter(Boolean)
+    .join(' · ');
+  const state = (kind === 'done' || kind === 'unmarked') && t(`calendar.${kind}`);
+  const spoken = [
+    title,
+    `${format.weekday(lesson.start)} ${time}`,
+    lesson.teacherName,
+    lesson.room,
+    note,
+    state,
+  ];
+  const mark = icon && <Icon name={icon} size={12} tone={tone} />;
+  const isBrief = minutes < MINUTES_FOR.detail;
+
+  return (
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('LessonDetail', { lessonId: lesson.id })}
+      style={[
+        styles.block,
+        isBrief && styles.brief,
+        {
+          top: top + 1.5,
+          height: Math.max(height - 2, 4),
+          borderLeftColor: tones[tone].text,
+          backgroundColor: kind === 'done' ? colors.card : tones[tone].tint,
+        },
+      ]}
+    >
+      <Row gap={3}>
+        {isBrief && mark}
+        <Text
+          variant="tag"
+          numberOfLines={minutes < MINUTES_FOR.longTitle ? 1 : 2}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      </Row>
+      {!isBrief && (
+        <Row gap={3}>
+          {mark}
+          <Text variant="caption" tone={tone} numberOfLines={1}>
+            {detail || time}
+          </Text>
+        </Row>
+      )}
+      {minutes >= MINUTES_FOR.time && detail !== '' && (
+        <Text variant="caption" tone="secondary" numberOfLines={1}>
+          {time}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {
+    position: 'absolute',
+    left: 2,
+    right: 2,
+    paddingTop: 3,
+    paddingLeft: 6,
+    paddingRight: space.hair,
+    borderRadius: radius.tag,
+    borderLeftWidth: 3,
+    overflow: 'hidden',
+    outlineOffset: -1,
+  },
+  brief: { justifyContent: 'center', paddingTop: 0 },
+  title: { fontSize: 12 },
+});
