@@ -31,18 +31,19 @@ export const closedDay = period.extend({
 });
 export type ClosedDay = z.infer<typeof closedDay>;
 
-export const closedDayInput = period
-  .extend({ name, fromTime: clearable(localTime) })
-  .refine((day) => day.firstDay <= day.lastDay, { path: ['lastDay'], error: 'ends_before_start' })
-  .refine((day) => daysBetween(day.firstDay, day.lastDay) < LIMITS.periodDays, {
+export const closedPeriod = period
+  .extend({ fromTime: clearable(localTime) })
+  .refine((days) => days.firstDay <= days.lastDay, {
+    path: ['lastDay'],
+    error: 'ends_before_start',
+  })
+  .refine((days) => daysBetween(days.firstDay, days.lastDay) < LIMITS.periodDays, {
     path: ['lastDay'],
     error: 'period_too_long',
   });
 
-const closing = z.object({
-  branchId: id.nullish(),
-  days: z.array(closedDayInput).min(1).max(LIMITS.closedDaysAtOnce),
-});
+const closingOf = <Days extends z.ZodType>(days: Days) =>
+  z.object({ branchId: id.nullish(), days: z.array(days).min(1).max(LIMITS.closedDaysAtOnce) });
 
 export const holiday = period.extend({
   key: z.enum([
@@ -60,7 +61,7 @@ export const holiday = period.extend({
 export type Holiday = z.infer<typeof holiday>;
 
 /** Why a lesson that a closed day cancelled cannot come back. */
-export const restoreObstacle = z.enum(['made_up', 'slot_taken', 'still_closed', 'people_left']);
+export const restoreObstacle = z.enum(['made_up', 'slot_taken', 'still_closed', 'teacher_away']);
 export type RestoreObstacle = z.infer<typeof restoreObstacle>;
 
 export const closedDayEndpoints = defineEndpoints({
@@ -83,7 +84,7 @@ export const closedDayEndpoints = defineEndpoints({
     summary: 'The lessons that closing these days would cancel',
     access: STAFF,
     readOnly: true,
-    input: closing,
+    input: closingOf(closedPeriod),
     answer: z.object({ lessons: z.array(affectedLesson) }),
   },
   createClosedDays: {
@@ -92,7 +93,9 @@ export const closedDayEndpoints = defineEndpoints({
     summary: 'Close days and cancel their lessons into the pool. `lessonIds` are the preview’s',
     access: STAFF,
     creates: true,
-    input: closing.extend({ lessonIds: previewedLessonIds.default([]) }),
+    input: closingOf(closedPeriod.safeExtend({ name })).extend({
+      lessonIds: previewedLessonIds.default([]),
+    }),
     answer: z.object({ closedDays: z.array(closedDay), cancelled: count }),
   },
   previewReopening: {

@@ -5,7 +5,6 @@ import {
   count,
   flag,
   id,
-  kurus,
   localDate,
   moment,
   name,
@@ -14,6 +13,7 @@ import {
   pageOf,
   reason,
 } from './fields';
+import { plan } from './plans';
 import { coverChoices, coverPreview, coverResult } from './teacherAway';
 
 export const group = z.object({
@@ -31,15 +31,10 @@ export type Group = z.infer<typeof group>;
 const member = z.object({
   id,
   name: z.string(),
+  /** False for a student of a branch that is not the manager's, whose file and plan are closed to them. */
+  inScope: z.boolean(),
   /** The member's live plan for this group. */
-  plan: z
-    .object({
-      id,
-      type: z.enum(['hourly', 'package', 'fixed', 'monthly']),
-      amountKurus: kurus,
-      packageSize: z.int().nullable(),
-    })
-    .nullable(),
+  plan: plan.pick({ id: true, type: true, amountKurus: true, packageSize: true }).nullable(),
 });
 export type GroupMember = z.infer<typeof member>;
 

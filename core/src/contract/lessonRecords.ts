@@ -91,6 +91,10 @@ export const clash = z.object({
 });
 export type Clash = z.infer<typeof clash>;
 
+/** The clashes that a `lesson_clash` refusal lists; none for any other refusal. */
+export const clashesOf = (refusal: Record<string, unknown>): Clash[] =>
+  z.array(clash).safeParse(refusal.clashes).data ?? [];
+
 export const bookingCheck = z.object({
   clashes: z.array(clash),
   /** The date of each lesson that saving would book, clashing ones too. */

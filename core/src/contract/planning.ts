@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { closedDayEndpoints } from './closedDays';
 import { defineEndpoints, defineRefusals, STAFF, STAFF_AND_TEACHER } from './endpoint';
-import { clearable, id, ids, localDate, localDateTime, name } from './fields';
+import { ids, localDateTime } from './fields';
 import { freeSlot } from './freeSlot';
+import { lessonChange, newLessons } from './lessons';
 import { teacherAwayEndpoints } from './teacherAway';
-
-const durationMin = z.int().min(15).max(240);
 
 const slotOffers = z.object({
   /** Best first. For a series, each is free in every week. */
@@ -22,18 +21,7 @@ export const planningEndpoints = defineEndpoints({
     summary: 'Free times near the one asked for, for a new lesson or series',
     access: STAFF,
     readOnly: true,
-    input: z.object({
-      branchId: id,
-      teacherId: id,
-      studentId: id.nullish(),
-      groupId: id.nullish(),
-      start: localDateTime,
-      durationMin,
-      room: clearable(name),
-      repeatUntil: localDate.nullish(),
-      skipDates: z.array(localDate).optional(),
-      makeupItemIds: ids().optional(),
-    }),
+    input: newLessons,
     answer: slotOffers,
   },
   findRescheduleSlots: {
@@ -42,14 +30,7 @@ export const planningEndpoints = defineEndpoints({
     summary: 'Free times to move a lesson to, alone or with those that follow it',
     access: STAFF,
     readOnly: true,
-    input: z.object({
-      id,
-      start: localDateTime.optional(),
-      durationMin: durationMin.optional(),
-      teacherId: id.optional(),
-      room: clearable(name),
-      scope: z.enum(['one', 'following']).default('one'),
-    }),
+    input: lessonChange,
     answer: slotOffers,
   },
   findMakeupSlots: {

@@ -1,5 +1,7 @@
 import type { Holiday } from '../contract/closedDays';
-import { plusDays, plusMonths, type LocalDate } from './dates';
+import { closedSpan, isWithin, type ClosedPeriod } from './closedDays';
+import { daysBetween, plusDays, plusMonths, type LocalDate } from './dates';
+import { overlaps } from './spans';
 
 interface HolidayRule {
   key: Holiday['key'];
@@ -68,4 +70,13 @@ export function holidaysFrom(today: LocalDate): Holiday[] {
   return [...fixed, ...feastsBetween(today, inAYear)]
     .filter((holiday) => holiday.lastDay >= today && holiday.firstDay < inAYear)
     .sort((a, b) => a.firstDay.localeCompare(b.firstDay));
+}
+
+/** Whether closed days cover a holiday, or are that holiday with its dates corrected by a day. */
+export function standsFor(closed: ClosedPeriod, holiday: Holiday): boolean {
+  const isNear = (end: 'firstDay' | 'lastDay') =>
+    Math.abs(daysBetween(closed[end], holiday[end])) <= 1;
+  const isCorrected =
+    isNear('firstDay') && isNear('lastDay') && overlaps(closedSpan(closed), closedSpan(holiday));
+  return isCorrected || isWithin(holiday, closed);
 }

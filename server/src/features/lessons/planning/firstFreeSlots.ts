@@ -1,5 +1,4 @@
 import type { FreeSlot } from '@kursiva/core/contract/freeSlot';
-import { dateOf } from '@kursiva/core/rules/dates';
 import { daySpan } from '@kursiva/core/rules/spans';
 import type { InstitutionContext } from '../../../context';
 import { searchSlots, type SlotWish } from './searchSlots';
@@ -14,17 +13,19 @@ export interface LostLesson {
   studentIds: readonly string[];
 }
 
-/** Near the lost lesson's own time, but not on its day: whatever lost it probably lasts all day. */
-export function makeupWish({ zone }: InstitutionContext, lost: LostLesson): SlotWish {
+/** No make-up is offered on this day: whatever lost the lesson probably lasts all of it. */
+export const dayLost = ({ zone }: InstitutionContext, { start }: { start: Date }) =>
+  daySpan(zone.dateOf(start));
+
+export function makeupWish(context: InstitutionContext, lost: LostLesson): SlotWish {
   const { branchId, teacherId, roomId, durationMin, studentIds } = lost;
-  const wanted = zone.momentOf(lost.start);
   return {
     branchId,
     teacherId,
     roomId,
-    wanted,
+    wanted: context.zone.momentOf(lost.start),
     lessons: [{ week: 0, durationMin, resourceIds: [teacherId, ...studentIds] }],
-    avoid: daySpan(dateOf(wanted)),
+    avoid: dayLost(context, lost),
   };
 }
 

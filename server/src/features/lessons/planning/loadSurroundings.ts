@@ -1,6 +1,6 @@
 import { closedSpan } from '@kursiva/core/rules/closedDays';
 import { minutesOf, type LocalDate } from '@kursiva/core/rules/dates';
-import type { Span } from '@kursiva/core/rules/spans';
+import { overlaps, type Span } from '@kursiva/core/rules/spans';
 import { and, eq, gte, not } from 'drizzle-orm';
 import type { InstitutionContext } from '../../../context';
 import { absences } from '../../../db/tables/closedDays';
@@ -13,6 +13,9 @@ export interface ActiveTeacher {
   branchIds: string[];
   away: Span[];
 }
+
+export const isOnDuty = (teacher: ActiveTeacher, branchId: string, lesson: Span): boolean =>
+  teacher.branchIds.includes(branchId) && !teacher.away.some((days) => overlaps(days, lesson));
 
 /** The institution's active teachers by name, with their absences from a date on. */
 export async function loadActiveTeachers({ db, institution }: InstitutionContext, from: LocalDate) {

@@ -17,7 +17,7 @@ import { loadActiveTeachers, loadPremises, type Premises } from './loadSurroundi
 
 const NOTICE_MINUTES = 60;
 /** A week nearly always holds a slot, so further days are read only where it does not. */
-const DAYS_SEARCHED = [7, 42];
+const DAYS_SEARCHED = { first: 7, most: 42 };
 
 /** What a slot is wanted for: one lesson, or one in each of several weeks. */
 export interface SlotWish {
@@ -38,14 +38,17 @@ interface Search extends SlotWish {
   offers: SlotOffers;
 }
 
-/** A lesson may move earlier in its week, but a new series begins no sooner than asked. */
-function daysToSearch({ wanted, until }: SlotWish, today: LocalDate, days: number) {
-  const [wantedDay, thisDay] = [dayNumberOf(dateOf(wanted)), dayNumberOf(today)];
-  const earliest = until ? wantedDay : dayNumberOf(mondayOf(dateOf(wanted)));
-  return {
-    firstDay: Math.max(earliest, thisDay),
-    lastDay: Math.max(wantedDay, thisDay) + days,
-  };
+const isWeekly = ({ lessons }: SlotWish) => lessons.length > 1;
+
+/**
+ * A lesson may move earlier in its week, but a new series begins no sooner than asked. A series is
+ * tried on each weekday once: putting it off any further would lose it weeks.
+ */
+function daysToSearch(wish: SlotWish, today: LocalDate, days: number) {
+  const date = dateOf(wish.wanted);
+  const notPast = (day: LocalDate) => dayNumberOf(day < today ? today : day);
+  const firstDay = notPast(wish.until ? date : mondayOf(date));
+  return { firstDay, lastDay: isWeekly(wish) ? firstDay + 6 : notPast(date) + days };
 }
 
 function pagesToRead(search: Search, days: Omit<DiaryPages, 'id'>): DiaryPages[] {
@@ -83,6 +86,7 @@ async function fillOffers(
   searches: Search[],
   { days, most, movingIds = [] }: SearchOptions & { days: number },
 ): Promise<void> {
+  if (searches.length === 0) return;
   const rounds = searches.map((search) => ({
     search,
     range: daysToSearch(search, context.today, days),
@@ -145,9 +149,8 @@ export async function searchSlots(
     }
     return offers;
   });
-  for (const days of DAYS_SEARCHED) {
-    const unserved = searches.filter(({ offers }) => offers.slots.length === 0);
-    if (unserved.length > 0) await fillOffers(context, unserved, { ...options, days });
-  }
+  await fillOffers(context, searches, { ...options, days: DAYS_SEARCHED.first });
+  const unserved = searches.filter((search) => !search.offers.slots.length && !isWeekly(search));
+  await fillOffers(context, unserved, { ...options, days: DAYS_SEARCHED.most });
   return allOffers;
 }
