@@ -18,6 +18,9 @@ export { LessonEditorScreen as LessonEditor } from '@/features/lessons/editor/Le
 // Lessons and make-ups
 
 // Groups and planning
+export { GroupDetailScreen as GroupDetail } from '@/features/groups/GroupDetailScreen';
+export { GroupEditorScreen as GroupEditor } from '@/features/groups/GroupEditorScreen';
+export { GroupsScreen as Groups } from '@/features/groups/GroupsScreen';
 
 // Plans
 
