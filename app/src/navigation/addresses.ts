@@ -63,6 +63,8 @@ export const ADDRESSES: Record<RouteName, Address> = {
   FamilyPayments: { path: 'payments', visitors: FAMILY },
   PlanEditor: { path: 'students/:studentId/plans/new', visitors: STAFF },
   ChargeDetail: { path: 'charges/:chargeId', visitors: STAFF_AND_FAMILY },
+  LessonCharges: { path: 'charges/lessons/:planId/:dueDate', visitors: STAFF_AND_FAMILY },
+  Credits: { path: 'collections/credit', visitors: STAFF },
   PaymentDetail: { path: 'payments/:paymentId', visitors: STAFF_AND_FAMILY },
   PlanDetail: { path: 'students/:studentId/plans/:planId', visitors: STAFF },
   OneOffCharge: { path: 'students/:studentId/charges/new', visitors: STAFF },

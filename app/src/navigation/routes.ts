@@ -67,10 +67,12 @@ export type Routes = {
   Holidays: undefined;
   TeacherAway: { teacherId: string; handover?: boolean };
 
-  Collections: { status?: string; studentId?: string } | undefined;
+  Collections: { status?: string } | undefined;
   FamilyPayments: { studentId?: string } | undefined;
   PlanEditor: { studentId: string; groupId?: string };
   ChargeDetail: { chargeId: string };
+  LessonCharges: { planId: string; dueDate: LocalDate };
+  Credits: undefined;
   PaymentDetail: { paymentId: string };
   PlanDetail: { studentId: string; planId: string };
   OneOffCharge: { studentId: string };

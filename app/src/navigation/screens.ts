@@ -25,6 +25,12 @@ export { GroupsScreen as Groups } from '@/features/groups/GroupsScreen';
 // Plans
 
 // Charges and payments
+export { CollectionsScreen as Collections } from '@/features/billing/CollectionsScreen';
+export { ChargeDetailScreen as ChargeDetail } from '@/features/billing/ChargeDetailScreen';
+export { LessonChargesScreen as LessonCharges } from '@/features/billing/LessonChargesScreen';
+export { CreditsScreen as Credits } from '@/features/payments/CreditsScreen';
+export { DayPaymentsScreen as DayPayments } from '@/features/payments/DayPaymentsScreen';
+export { PaymentDetailScreen as PaymentDetail } from '@/features/payments/PaymentDetailScreen';
 
 // Messages
 export { NotificationsScreen as Notifications } from '@/features/messages/NotificationsScreen';

@@ -37,8 +37,6 @@ export interface Endpoint {
   afterTrial?: true;
   /** The body is multipart: the fields of `input`, and one `file`. */
   upload?: true;
-  /** The app keeps this answer out of its offline cache. */
-  confidential?: true;
 }
 
 export const isWrite = (endpoint: Endpoint): boolean =>

@@ -1,0 +1,40 @@
+import type { CollectionLine } from '@kursiva/core/contract/charges';
+import { useTranslation } from 'react-i18next';
+import { useDisabledReason } from '@/api/useWrite';
+import { Button, Card, Columns, Divider } from '@/components';
+import { ChargeRow } from './ChargeRow';
+import { isUnpaid } from './lines';
+import { dotted, useChargeWords } from './useChargeWords';
+
+interface CollectionCardProps {
+  line: CollectionLine;
+  named?: boolean;
+  /** The screen opens the collect sheet, which must outlast the row once that is paid. */
+  onCollect: (line: CollectionLine) => void;
+}
+
+/** A line as staff see it: while it is unpaid, it carries its two actions. */
+export function CollectionCard({ line, named, onCollect }: CollectionCardProps) {
+  const { t } = useTranslation();
+  const words = useChargeWords();
+  const disabledReason = useDisabledReason('createPayment');
+  return (
+    <Card aria-label={dotted(words.student(line.charge.studentName), words.lineTitle(line))}>
+      <ChargeRow bare line={line} named={named} />
+      {isUnpaid(line) && (
+        <>
+          <Divider />
+          <Columns least={110}>
+            <Button
+              small
+              icon="checkmark-circle"
+              label={t('charges.collect')}
+              disabledReason={disabledReason}
+              onPress={() => onCollect(line)}
+            />
+          </Columns>
+        </>
+      )}
+    </Card>
+  );
+}
