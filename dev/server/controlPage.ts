@@ -1,5 +1,7 @@
 import escapeHtml from 'escape-html';
 import type { MovableClock } from './clock';
+import { bankControls } from './gateway/bankControls';
+import type { TestBank } from './gateway/TestBank';
 import type { Outbox } from './outbox';
 import { TEST_LOGINS } from './testLogins';
 
@@ -8,7 +10,7 @@ const rows = (pairs: [string, string][]) =>
     .map(([head, text]) => `<tr><th>${escapeHtml(head)}</th><td>${escapeHtml(text)}</td></tr>`)
     .join('');
 
-export function controlPage(clock: MovableClock, outbox: Outbox): string {
+export function controlPage(clock: MovableClock, outbox: Outbox, bank: TestBank): string {
   const smsWorks = outbox.smsOutcome === 'accepted';
   const latest = outbox.delivered.slice(-30).reverse();
   return `<!doctype html>
@@ -35,6 +37,7 @@ export function controlPage(clock: MovableClock, outbox: Outbox): string {
 <form method="post" action="/dev/sms">
   <button name="fail" value="${smsWorks}">${smsWorks ? 'Make SMS fail' : 'Make SMS work again'}</button>
 </form>
+${bankControls(bank)}
 <h2>Latest mail and SMS</h2>
 ${latest.length > 0 ? `<table>${rows(latest.map(({ to, text }) => [to, text]))}</table>` : '<p>Nothing has been sent yet.</p>'}
 </html>`;

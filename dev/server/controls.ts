@@ -6,6 +6,7 @@ import express, { Router, type RequestHandler } from 'express';
 import { z } from 'zod';
 import type { MovableClock } from './clock';
 import { controlPage } from './controlPage';
+import type { TestBank } from './gateway/TestBank';
 import type { Outbox } from './outbox';
 
 /** A control takes JSON from a program, or a form from the control page. */
@@ -30,11 +31,16 @@ export function control<Input>(
   ];
 }
 
-export function devControls(services: Services, clock: MovableClock, outbox: Outbox): Router {
+export function devControls(
+  services: Services,
+  clock: MovableClock,
+  outbox: Outbox,
+  bank: TestBank,
+): Router {
   const router = Router();
 
   router.get('/', (_request, response) => {
-    response.send(controlPage(clock, outbox));
+    response.send(controlPage(clock, outbox, bank));
   });
 
   router.get('/messages', (request, response) => {

@@ -11,6 +11,9 @@ import { MovableClock } from './clock';
 import { devControls } from './controls';
 import { createDatabaseIfMissing } from './databases';
 import { DEV_ENVIRONMENT } from './environment';
+import { bankRoutes } from './gateway/bankRoutes';
+import { TestBank } from './gateway/TestBank';
+import { testBankAdapter } from './gateway/testBankAdapter';
 import { Outbox } from './outbox';
 
 export interface DevServerOptions {
@@ -30,19 +33,22 @@ export async function startDevServer(options: DevServerOptions) {
 
   const clock = new MovableClock();
   const outbox = new Outbox();
+  const bank = new TestBank(clock);
   const services: Services = {
     settings,
     db: connect(settings.DATABASE_URL),
     clock,
     mailer: outbox.mailer,
     sms: outbox.sms,
+    cardGateway: (institutionId) => testBankAdapter(bank, institutionId),
     log: createLog(settings.LOG_LEVEL),
     ...options.services,
   };
   await migrate(services.db);
 
   const server = express();
-  server.use('/dev', devControls(services, clock, outbox));
+  server.use('/dev', devControls(services, clock, outbox, bank));
+  server.use('/dev/gateway', bankRoutes(services, bank));
   server.use(createServer(services, options.webBuild));
   const listener = await listen(server, settings.PORT, settings.HOST).catch(
     failWith(`Stop what is using port ${settings.PORT}, or set PORT to a free one`),
@@ -55,7 +61,7 @@ export async function startDevServer(options: DevServerOptions) {
     await listener.close();
     await services.db.$client.end();
   }
-  return { url, services, clock, outbox, stop };
+  return { url, services, clock, outbox, bank, stop };
 }
 
 export type DevServer = Awaited<ReturnType<typeof startDevServer>>;

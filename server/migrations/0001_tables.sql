@@ -114,6 +114,19 @@ CREATE TABLE "plans" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "card_orders" (
+	"id" text PRIMARY KEY NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"amount_kurus" bigint NOT NULL,
+	"token" text,
+	"page" json,
+	"return_to" text NOT NULL,
+	"ask_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "card_orders_payment" UNIQUE("payment_id")
+);
+--> statement-breakpoint
 CREATE TABLE "absences" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"teacher_id" uuid NOT NULL,
@@ -462,6 +475,8 @@ ALTER TABLE "place_plans" ADD CONSTRAINT "place_plans_place" FOREIGN KEY ("lesso
 ALTER TABLE "plans" ADD CONSTRAINT "plans_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_orders" ADD CONSTRAINT "card_orders_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_orders" ADD CONSTRAINT "card_orders_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "absences" ADD CONSTRAINT "absences_teacher_id_teachers_id_fk" FOREIGN KEY ("teacher_id") REFERENCES "public"."teachers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closed_day_lessons" ADD CONSTRAINT "closed_day_lessons_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closed_day_lessons" ADD CONSTRAINT "closed_day_lessons_closed_day_id_closed_days_id_fk" FOREIGN KEY ("closed_day_id") REFERENCES "public"."closed_days"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -547,6 +562,8 @@ CREATE INDEX "place_plans_by_plan" ON "place_plans" USING btree ("plan_id","coun
 CREATE INDEX "place_plans_unbilled" ON "place_plans" USING btree ("institution_id","free","counted_at") WHERE "place_plans"."counted_at" is not null and ("place_plans"."plan_id" is null or "place_plans"."uncovered");--> statement-breakpoint
 CREATE INDEX "plans_by_student" ON "plans" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "plans_by_next_month" ON "plans" USING btree ("institution_id","next_month_on");--> statement-breakpoint
+CREATE INDEX "card_orders_by_token" ON "card_orders" USING hash ("token");--> statement-breakpoint
+CREATE INDEX "card_orders_open" ON "card_orders" USING btree ("ask_at") WHERE "card_orders"."ask_at" is not null;--> statement-breakpoint
 CREATE INDEX "absences_by_teacher" ON "absences" USING btree ("teacher_id","last_day");--> statement-breakpoint
 CREATE INDEX "closed_day_lessons_by_day" ON "closed_day_lessons" USING btree ("closed_day_id");--> statement-breakpoint
 CREATE INDEX "closed_days_by_date" ON "closed_days" USING btree ("institution_id","last_day");--> statement-breakpoint

@@ -7,6 +7,7 @@ import { found } from './db/queries';
 import type { Scope } from './db/scope';
 import { institutions } from './db/tables/institution';
 import { inLockedTransaction } from './db/transaction';
+import type { CardGateway } from './ports/cardGateway';
 import type { Clock } from './ports/clock';
 import type { Mailer } from './ports/mailer';
 import type { SmsSender } from './ports/sms';
@@ -18,6 +19,7 @@ export interface Services {
   clock: Clock;
   mailer: Mailer;
   sms?: SmsSender;
+  cardGateway?: (institutionId: string) => CardGateway | undefined;
   settings: Settings;
   log: Logger;
 }

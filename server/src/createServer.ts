@@ -5,6 +5,7 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Services } from './context';
+import { gatewayRoutes } from './features/payments/card/gatewayRoutes';
 import { answerFailure } from './http/answerFailure';
 import { logRequests } from './http/logRequests';
 import { mountContract } from './http/mount';
@@ -22,6 +23,8 @@ export function createServer(services: Services, webBuild?: string): Express {
   server.use(
     logRequests(log),
     helmet({
+      // The web app must keep hold of the window in which it opens the 3D Secure page.
+      crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
       contentSecurityPolicy: {
         directives: {
           upgradeInsecureRequests: settings.PUBLIC_URL.startsWith('https:') ? [] : null,
@@ -38,6 +41,7 @@ export function createServer(services: Services, webBuild?: string): Express {
       response.set('Cache-Control', 'no-store');
       next();
     },
+    gatewayRoutes(services),
     express.json({ limit: LIMITS.jsonBodyBytes }),
     mountContract(services, routes),
     () => refuse('not_found'),

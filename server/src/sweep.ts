@@ -3,6 +3,7 @@ import { forgetExpiredSignIns } from './features/access/signIn';
 import { billMonths } from './features/billing/billMonths';
 import { resealDocuments } from './features/documents/resealDocuments';
 import { deliverDueSms } from './features/messages/sms/deliverSms';
+import { askAboutOpenOrders } from './features/payments/card/askAboutOpenOrders';
 import { sweepReminders } from './features/reminders/sweepReminders';
 import { forgetOldAnswers } from './http/idempotency';
 
@@ -11,6 +12,7 @@ const STEPS: ((services: Services) => Promise<void>)[] = [
   forgetOldAnswers,
   forgetExpiredSignIns,
   resealDocuments,
+  askAboutOpenOrders,
   sweepReminders,
   deliverDueSms,
 ];
