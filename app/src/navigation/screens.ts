@@ -28,6 +28,8 @@ export { GroupsScreen as Groups } from '@/features/groups/GroupsScreen';
 export { CollectionsScreen as Collections } from '@/features/billing/CollectionsScreen';
 export { ChargeDetailScreen as ChargeDetail } from '@/features/billing/ChargeDetailScreen';
 export { LessonChargesScreen as LessonCharges } from '@/features/billing/LessonChargesScreen';
+export { ReceivablesScreen as Receivables } from '@/features/billing/receivables/ReceivablesScreen';
+export { FamilyPaymentsScreen as FamilyPayments } from '@/features/billing/FamilyPaymentsScreen';
 export { CreditsScreen as Credits } from '@/features/payments/CreditsScreen';
 export { DayPaymentsScreen as DayPayments } from '@/features/payments/DayPaymentsScreen';
 export { PaymentDetailScreen as PaymentDetail } from '@/features/payments/PaymentDetailScreen';
