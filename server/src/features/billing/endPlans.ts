@@ -1,7 +1,7 @@
 import type { LeavingSummary } from '@kursiva/core/contract/students';
 import { sumKurus } from '@kursiva/core/rules/money';
 import { packagesBegun } from '@kursiva/core/rules/pricing';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { InstitutionContext, MemberContext } from '../../context';
 import { visibleMoney } from '../../db/scope';
 import { charges, plans } from '../../db/tables/billing';
@@ -56,14 +56,23 @@ export async function endPlans(
   context: MemberContext,
   { studentId, groupId, voidInstalmentsNotDue }: Leaving,
 ): Promise<LeavingMoney> {
-  const plansEnded = await endPlansWhere(
-    context,
-    and(eq(plans.studentId, studentId), groupId ? eq(plans.groupId, groupId) : undefined),
+  const { db, scope } = context;
+  const areEnding = and(
+    eq(plans.studentId, studentId),
+    groupId ? eq(plans.groupId, groupId) : undefined,
   );
-  const unpaid = await context.db
+  const plansEnded = await endPlansWhere(context, areEnding);
+  const endingIds = db.select({ id: plans.id }).from(plans).where(areEnding);
+  const unpaid = await db
     .select({ id: charges.id, origin: charges.origin, dueDate: charges.dueDate, remainingKurus })
     .from(charges)
-    .where(and(visibleMoney(context.scope, charges), eq(charges.studentId, studentId), isUnpaid));
+    .where(
+      and(
+        visibleMoney(scope, charges),
+        groupId ? inArray(charges.planId, endingIds) : eq(charges.studentId, studentId),
+        isUnpaid,
+      ),
+    );
   const notDue = unpaid.filter(
     (charge) => charge.origin.kind === 'instalment' && charge.dueDate > context.today,
   );
