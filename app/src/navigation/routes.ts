@@ -23,7 +23,7 @@ export type Routes = {
   TeacherHome: undefined;
   ParentHome: undefined;
   StudentHome: undefined;
-  FamilyLessons: { studentId?: string } | undefined;
+  FamilyLessons: { studentId?: string; when?: 'upcoming' | 'past' } | undefined;
   Reports: undefined;
 
   Calendar:

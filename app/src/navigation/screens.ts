@@ -8,6 +8,9 @@ export { SignInScreen as SignIn } from '@/features/access/signIn/SignInScreen';
 
 // Homes and reports
 export { DashboardScreen as Dashboard } from '@/features/reports/dashboard/DashboardScreen';
+export { FamilyLessonsScreen as FamilyLessons } from '@/features/reports/family/FamilyLessonsScreen';
+export { ParentHomeScreen as ParentHome } from '@/features/reports/family/ParentHomeScreen';
+export { StudentHomeScreen as StudentHome } from '@/features/reports/family/StudentHomeScreen';
 export { ReportsScreen as Reports } from '@/features/reports/report/ReportsScreen';
 export { TeacherHomeScreen as TeacherHome } from '@/features/reports/teacher/TeacherHomeScreen';
 

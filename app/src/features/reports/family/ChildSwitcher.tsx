@@ -2,10 +2,10 @@ import { Chip, ChipRow } from '@/components';
 import { givenName } from '../givenName';
 import { chooseChild, useChosenChild } from './useChosenChild';
 
-/** Draws nothing for a student, or for the parent of one child. */
-export function ChildSwitcher() {
+/** With nobody to choose between it draws nothing, unless it `namesOnlyChild`. */
+export function ChildSwitcher({ namesOnlyChild }: { namesOnlyChild?: boolean }) {
   const { children, child } = useChosenChild();
-  if (children.length < 2) return null;
+  if (children.length < (namesOnlyChild ? 1 : 2)) return null;
   const namesDiffer = new Set(children.map(({ name }) => givenName(name))).size === children.length;
   return (
     <ChipRow>

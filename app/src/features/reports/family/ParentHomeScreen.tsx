@@ -1,0 +1,19 @@
+import { useMembership } from '@/store/session';
+import { HomeScreen } from '../HomeScreen';
+import { ChildSwitcher } from './ChildSwitcher';
+import { NoChildren } from './NoChildren';
+import { Overview } from './Overview';
+import { useChosenChild } from './useChosenChild';
+
+export function ParentHomeScreen() {
+  const { institution } = useMembership();
+  const { home, child } = useChosenChild();
+  return (
+    <HomeScreen read={home} subtitle={institution.name} top={<ChildSwitcher namesOnlyChild />}>
+      {({ children }) => {
+        const chosen = children.find(({ id }) => id === child?.id);
+        return chosen ? <Overview student={chosen} /> : <NoChildren />;
+      }}
+    </HomeScreen>
+  );
+}
