@@ -77,8 +77,8 @@ export const ADDRESSES: Record<RouteName, Address> = {
   SmsLog: { path: 'settings/sms', visitors: STAFF },
   Notifications: { path: 'notifications', visitors: ROLES },
 
-  CardPayment: { path: 'pay', visitors: FAMILY, parse: { chargeIds: list } },
-  CardResult: { path: 'pay/:paymentId', visitors: FAMILY },
+  CardPayment: { path: 'pay', visitors: ['parent'], parse: { chargeIds: list } },
+  CardResult: { path: 'pay/:paymentId', visitors: ['parent'] },
 
   DocumentViewer: { path: 'documents/:documentId', visitors: STAFF },
 

@@ -43,6 +43,8 @@ export { SmsLogScreen as SmsLog } from '@/features/messages/SmsLogScreen';
 export { ReminderSettingsScreen as ReminderSettings } from '@/features/reminders/ReminderSettingsScreen';
 
 // Card payment
+export { CardPaymentScreen as CardPayment } from '@/features/payments/card/CardPaymentScreen';
+export { CardResultScreen as CardResult } from '@/features/payments/card/CardResultScreen';
 
 // Documents
 

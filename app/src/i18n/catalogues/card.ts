@@ -1,3 +1,82 @@
-export const en = {};
+export const en = {
+  title: 'Card payment',
+  subtitle: 'With 3D Secure',
+  total: 'Total',
+  chosen_one: '{{count}} payment chosen',
+  chosen_other: '{{count}} payments chosen',
+  chooseAll: 'Choose all',
+  chooseNone: 'Clear',
+  chooseOne: 'Choose at least one payment.',
+  pay: 'Pay {{amount}}',
+  cardStaysAtBank: 'You enter your card on the bank’s 3D Secure page. Kursiva never sees it.',
+  nothingOwed: 'There is nothing to pay',
+  notSetUpDetail: 'You can pay at the desk, or ask about a bank transfer.',
+  payer: {
+    title: 'Payer',
+    why: 'The bank asks for these details.',
+    email: 'E-mail',
+    address: 'Address',
+    city: 'City',
+    nationalId: 'National ID number',
+  },
+  again: {
+    title: 'Pay again?',
+    message:
+      'An earlier card payment of {{amount}} is still awaiting confirmation. If both go through, the extra is kept as your credit.',
+    confirm: 'Pay again',
+  },
+  initiated: 'Awaiting confirmation',
+  initiatedDetail:
+    'The bank has not answered yet. You can close the app: the payment is recorded as soon as the bank confirms it.',
+  succeeded: 'Success',
+  succeededDetail: 'Your payment has reached the institution. Thank you.',
+  failed: 'Failed',
+  failedDetail: 'The bank did not approve this payment. What you owe has not changed.',
+  credit: '{{amount}} was no longer owed, and is kept as your credit.',
+  reference: 'Bank reference',
+  reopen: 'Open the 3D Secure page',
+  noBrowser: 'The browser could not be opened.',
+  done: 'Done',
+};
 
-export const tr: typeof en = {};
+export const tr: typeof en = {
+  title: 'Kartla ödeme',
+  subtitle: '3D Secure ile',
+  total: 'Toplam',
+  chosen_one: '{{count}} ödeme seçildi',
+  chosen_other: '{{count}} ödeme seçildi',
+  chooseAll: 'Tümünü seç',
+  chooseNone: 'Temizle',
+  chooseOne: 'En az bir ödeme seçin.',
+  pay: '{{amount}} öde',
+  cardStaysAtBank:
+    'Kart bilgilerinizi bankanın 3D Secure sayfasında girersiniz. Kursiva bu bilgileri görmez.',
+  nothingOwed: 'Ödenecek borcunuz yok',
+  notSetUpDetail: 'Kurumda ödeyebilir ya da havale bilgilerini isteyebilirsiniz.',
+  payer: {
+    title: 'Ödeyen',
+    why: 'Bu bilgileri banka istiyor.',
+    email: 'E-posta',
+    address: 'Adres',
+    city: 'İl',
+    nationalId: 'T.C. kimlik numarası',
+  },
+  again: {
+    title: 'Yeniden ödensin mi?',
+    message:
+      'Daha önce başlatılan {{amount}} tutarındaki ödeme hâlâ onay bekliyor. İkisi de onaylanırsa artan tutar fazla ödeme olarak kaydedilir.',
+    confirm: 'Yeniden öde',
+  },
+  initiated: 'Onay bekleniyor',
+  initiatedDetail:
+    'Banka henüz yanıt vermedi. Uygulamayı kapatabilirsiniz; banka onayladığında ödemeniz kaydedilir.',
+  succeeded: 'Ödeme başarılı',
+  succeededDetail: 'Ödemeniz kuruma ulaştı. Teşekkür ederiz.',
+  failed: 'Ödeme başarısız',
+  failedDetail: 'Banka bu ödemeyi onaylamadı. Kalan borcunuz değişmedi.',
+  credit: 'Borcunuzu aşan {{amount}} fazla ödeme olarak kaydedildi.',
+  reference: 'Banka referansı',
+  reopen: '3D Secure sayfasını aç',
+  noBrowser: 'Tarayıcı açılamadı.',
+  done: 'Tamam',
+};

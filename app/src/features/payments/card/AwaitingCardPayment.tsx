@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { skip, useRead } from '@/api/useRead';
+import { Notice } from '@/components';
+import { useFormat } from '@/i18n/useFormat';
+import { useNow } from '@/store/clock';
+import { useMembership } from '@/store/session';
+
+/** Leads a parent back to the latest card payment that the bank has not answered, if there is one. */
+export function AwaitingCardPayment() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { today } = useNow();
+  const isParent = useMembership().role === 'parent';
+  const latest = useRead('getCardOptions', isParent ? {} : skip).data?.awaiting[0];
+  if (!latest) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="hourglass-outline"
+      title={t('card.initiated')}
+      text={`${format.money(latest.amountKurus)} · ${format.relativeDateTime(latest.createdAt, today)}`}
+      onPress={() => navigation.navigate('CardResult', { paymentId: latest.paymentId })}
+    />
+  );
+}
