@@ -27,6 +27,10 @@ export function createServer(services: Services, webBuild?: string): Express {
       crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
       contentSecurityPolicy: {
         directives: {
+          // The app holds a document in memory, as a blob, to upload it or to show it.
+          connectSrc: ["'self'", 'blob:'],
+          frameSrc: ['blob:'],
+          imgSrc: ["'self'", 'data:', 'blob:'],
           upgradeInsecureRequests: settings.PUBLIC_URL.startsWith('https:') ? [] : null,
         },
       },

@@ -7,6 +7,7 @@ import { useDisabledReason } from '@/api/useWrite';
 import { Button, Columns, Screen, SectionHeader } from '@/components';
 import { LoadedScreen } from '@/components/data';
 import { CollectSheet } from '@/features/payments/CollectSheet';
+import { ReminderButton } from '@/features/reminders/ReminderButton';
 import type { ScreenProps } from '@/navigation/routes';
 import { useMembership } from '@/store/session';
 import { ChargeFacts } from './ChargeFacts';
@@ -36,6 +37,7 @@ export function ChargeDetailScreen({ route }: ScreenProps<'ChargeDetail'>) {
       <>
         {settle}
         <Columns least={120}>
+          {isUnpaid(charge) && <ReminderButton charge={charge} />}
           <Button
             small
             variant="danger"

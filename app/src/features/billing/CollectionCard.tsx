@@ -2,6 +2,7 @@ import type { CollectionLine } from '@kursiva/core/contract/charges';
 import { useTranslation } from 'react-i18next';
 import { useDisabledReason } from '@/api/useWrite';
 import { Button, Card, Columns, Divider } from '@/components';
+import { ReminderButton } from '@/features/reminders/ReminderButton';
 import { ChargeRow } from './ChargeRow';
 import { isUnpaid } from './lines';
 import { dotted, useChargeWords } from './useChargeWords';
@@ -25,6 +26,7 @@ export function CollectionCard({ line, named, onCollect }: CollectionCardProps) 
         <>
           <Divider />
           <Columns least={110}>
+            <ReminderButton key={line.charge.id} charge={line.charge} chargeIds={line.chargeIds} />
             <Button
               small
               icon="checkmark-circle"
