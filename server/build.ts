@@ -3,7 +3,7 @@ import manifest from './package.json' with { type: 'json' };
 
 // Core is TypeScript, which Node cannot import, so it is bundled in. Libraries stay packages.
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/operator.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -1,10 +1,4 @@
-import { startWorker } from '@kursiva/server/worker';
-import { databaseUrlFor } from './databases';
-import { startDevServer } from './startDevServer';
+import { exitWithReason } from '@kursiva/server/runCommand';
+import { serveForDevelopment } from './serveForDevelopment';
 
-const server = await startDevServer({
-  environment: { DATABASE_URL: databaseUrlFor('kursiva_dev'), ...process.env },
-});
-server.outbox.onDelivery = ({ to, text }) => console.log(`To ${to}: ${text}`);
-await startWorker(server.services);
-console.log(`API: ${server.url}/api`);
+await serveForDevelopment().catch(exitWithReason);

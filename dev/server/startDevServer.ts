@@ -22,6 +22,8 @@ export interface DevServerOptions {
   /** Replaces a stand-in, or leaves it out with `undefined`. */
   services?: Partial<Services>;
   webBuild?: string;
+  /** Where the app runs while it is not built. Links to its screens are sent on there. */
+  appUrl?: string;
 }
 
 /** The real server, with stand-ins for its providers and the controls under `/dev`. */
@@ -49,11 +51,16 @@ export async function startDevServer(options: DevServerOptions) {
   const server = express();
   server.use('/dev', devControls(services, clock, outbox, bank));
   server.use('/dev/gateway', bankRoutes(services, bank));
+  if (options.appUrl) {
+    server.get(/^\/(?!api\/|dev\/)/, (request, response) =>
+      response.redirect(options.appUrl + request.url),
+    );
+  }
   server.use(createServer(services, options.webBuild));
   const listener = await listen(server, settings.PORT, settings.HOST).catch(
     failWith(`Stop what is using port ${settings.PORT}, or set PORT to a free one`),
   );
-  const url = `http://127.0.0.1:${listener.port}`;
+  const url = `http://${['0.0.0.0', '::'].includes(settings.HOST) ? '127.0.0.1' : settings.HOST}:${listener.port}`;
   // With PORT=0 the address is known only now.
   settings.PUBLIC_URL = options.environment.PUBLIC_URL ?? url;
 

@@ -1,11 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import type { Services } from './context';
 import { createServer } from './createServer';
-import { connect } from './db/connect';
 import { listen } from './http/listen';
-import { createLog } from './log';
 import { migrate } from './migrate';
-import { smtpMailer } from './ports/smtpMailer';
+import { productionServices } from './productionServices';
 import { failWith, runCommand } from './runCommand';
 import { startWorker } from './worker';
 
@@ -13,13 +11,7 @@ const webBuild = fileURLToPath(new URL('../../app/dist', import.meta.url));
 
 await runCommand(async (settings) => {
   // Hand SMS and card adapters in here, as `sms` and `cardGateway`: see docs/providers.md.
-  const services: Services = {
-    settings,
-    db: connect(settings.DATABASE_URL),
-    clock: { now: () => new Date() },
-    mailer: smtpMailer(settings),
-    log: createLog(settings.LOG_LEVEL),
-  };
+  const services: Services = { ...productionServices(settings) };
 
   await migrate(services.db).catch(failWith('The database at DATABASE_URL could not be prepared'));
   const listener = await listen(

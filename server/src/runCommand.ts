@@ -13,13 +13,17 @@ export const failWith =
     throw new Error(`${sentence}: ${rootCause(error)}.`);
   };
 
+export function exitWithReason(error: unknown): never {
+  console.error(rootCause(error));
+  process.exit(1);
+}
+
 /** Runs an entry point with the settings from the environment and `.env`. A failure ends it with one sentence. */
 export async function runCommand(command: (settings: Settings) => Promise<void>): Promise<void> {
   try {
     config({ quiet: true });
     await command(readSettings(process.env));
   } catch (error) {
-    console.error(rootCause(error));
-    process.exit(1);
+    exitWithReason(error);
   }
 }

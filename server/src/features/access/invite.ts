@@ -9,7 +9,8 @@ import { found } from '../../db/queries';
 import { invitations, memberships } from '../../db/tables/access';
 import type { Handler } from '../../http/handler';
 import { refuse } from '../../http/refuse';
-import { loadInvitation } from './listInvitations';
+import { queueInvitationSms } from '../messages/queueInvitationSms';
+import { invitationLink, loadInvitation } from './listInvitations';
 
 /** Without I, O, 0 and 1, which are misread. */
 const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
@@ -33,8 +34,10 @@ async function checkInvitee(
 }
 
 async function send(context: MemberContext, rows: (typeof invitations.$inferSelect)[]) {
-  const invitation = found(rows);
-  return loadInvitation(context, invitation.id);
+  const { id, targetPhone: phone, code, role, personId } = found(rows);
+  const link = invitationLink(context, code);
+  await queueInvitationSms(context, { invitationId: id, phone, code, link, role, personId });
+  return loadInvitation(context, id);
 }
 
 export const createInvitation: Handler<'createInvitation'> = async (context, input) => {

@@ -11,6 +11,7 @@ import { branches } from '../../db/tables/institution';
 import { students } from '../../db/tables/students';
 import type { Handler } from '../../http/handler';
 import { afterName, toPageByName } from '../../http/paging';
+import { isOverdue, remainingKurus } from '../billing/moneySql';
 
 function selectStudents({ db, scope, today }: MemberContext) {
   return db
@@ -23,11 +24,10 @@ function selectStudents({ db, scope, today }: MemberContext) {
       birthDate: students.birthDate,
       active: students.active,
       consentAt: consents.givenAt,
-      overdueKurus:
-        sql`(select coalesce(sum(${charges.amountKurus} - ${charges.paidKurus}), 0) from ${charges}
-        where ${and(eq(charges.studentId, students.id), sql`${charges.dueDate} < ${today} and ${charges.voidedAt} is null`, visibleMoney(scope, charges))})`.mapWith(
-          Number,
-        ),
+      overdueKurus: sql`(select coalesce(sum(${remainingKurus}), 0) from ${charges}
+        where ${and(eq(charges.studentId, students.id), isOverdue(today), visibleMoney(scope, charges))})`.mapWith(
+        Number,
+      ),
     })
     .from(students)
     .innerJoin(branches, eq(branches.id, students.branchId))
