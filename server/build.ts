@@ -1,4 +1,6 @@
+import { openApiDocument } from '@kursiva/core/contract/openApi';
 import { build } from 'esbuild';
+import { writeFile } from 'node:fs/promises';
 import manifest from './package.json' with { type: 'json' };
 
 // Core is TypeScript, which Node cannot import, so it is bundled in. Libraries stay packages.
@@ -12,3 +14,5 @@ await build({
   sourcemap: true,
   external: Object.keys(manifest.dependencies),
 });
+
+await writeFile('dist/openapi.json', JSON.stringify(openApiDocument(manifest.version), null, 2));

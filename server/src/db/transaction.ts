@@ -33,3 +33,17 @@ export async function inLockedTransaction<Result>(
     client.release(isBroken);
   }
 }
+
+/** Runs a write and takes it back, so that a preview cannot differ from the real thing. */
+export function rehearse<Result>(
+  pool: Pool,
+  ownerId: string,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  return inLockedTransaction(pool, ownerId, async (db) => {
+    await db.execute('savepoint rehearsal');
+    const result = await work(db);
+    await db.execute('rollback to rehearsal');
+    return result;
+  });
+}

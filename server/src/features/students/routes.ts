@@ -1,6 +1,8 @@
 import type { studentEndpoints } from '@kursiva/core/contract/students';
 import type { Routes } from '../../http/handler';
+import { deleteStudent } from './deleteStudent';
 import { createStudent, updateStudent } from './enrol';
+import { letStudentLeave, previewLeaving } from './leave';
 import { listStudents, loadStudent } from './listStudents';
 import { createParent, listParents, unlinkParent, updateParent } from './parents';
 
@@ -9,6 +11,9 @@ export const studentRoutes: Routes<typeof studentEndpoints> = {
   createStudent,
   getStudent: loadStudent,
   updateStudent,
+  previewLeaving,
+  letStudentLeave,
+  deleteStudent,
   listParents,
   createParent,
   updateParent,
