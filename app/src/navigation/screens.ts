@@ -24,6 +24,10 @@ export { LessonEditorScreen as LessonEditor } from '@/features/lessons/editor/Le
 export { GroupDetailScreen as GroupDetail } from '@/features/groups/GroupDetailScreen';
 export { GroupEditorScreen as GroupEditor } from '@/features/groups/GroupEditorScreen';
 export { GroupsScreen as Groups } from '@/features/groups/GroupsScreen';
+export { ClosedDayEditorScreen as ClosedDayEditor } from '@/features/lessons/planning/closedDays/ClosedDayEditorScreen';
+export { ClosedDaysScreen as ClosedDays } from '@/features/lessons/planning/closedDays/ClosedDaysScreen';
+export { HolidaysScreen as Holidays } from '@/features/lessons/planning/closedDays/HolidaysScreen';
+export { TeacherAwayScreen as TeacherAway } from '@/features/lessons/planning/teacherAway/TeacherAwayScreen';
 
 // Plans
 

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { useRead } from '@/api/useRead';
+import { LoadedScreen } from '@/components/data';
+import type { ScreenProps } from '@/navigation/routes';
+import { AbsenceForm } from './AbsenceForm';
+import { HandoverForm } from './HandoverForm';
+
+export function TeacherAwayScreen({ route }: ScreenProps<'TeacherAway'>) {
+  const { t } = useTranslation();
+  const { teacherId, handover } = route.params;
+  const read = useRead('getTeacher', { id: teacherId });
+  return (
+    <LoadedScreen
+      read={read}
+      title={t(handover ? 'planning.handover.title' : 'planning.away.title')}
+    >
+      {(teacher) =>
+        handover ? <HandoverForm teacher={teacher} /> : <AbsenceForm teacher={teacher} />
+      }
+    </LoadedScreen>
+  );
+}
