@@ -13,6 +13,7 @@ import { setClock, tickClock } from '@/store/clock';
 import { setOffline } from '@/store/connection';
 import { markReadsStale } from '@/store/readCache';
 import { endSession, membershipOf, setAccount, useSession } from '@/store/session';
+import { upload, type Attachment } from './upload';
 
 /** Empty in a web build that the API serves itself. */
 const API_URL = String(Constants.expoConfig?.extra?.apiUrl ?? '').replace(/\/$/, '');
@@ -25,20 +26,10 @@ export interface CallOptions {
   idempotencyKey?: string;
   /** Acts as this membership instead of the chosen one. */
   membershipId?: string;
-  /** For an upload: a Blob on the web, expo-file-system's `File` on a phone. */
-  file?: Blob;
+  file?: Attachment;
 }
 
-function multipart(fields: Record<string, unknown>, file: Blob): FormData {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) {
-    if (value !== undefined && value !== null) form.append(name, String(value));
-  }
-  form.append('file', file);
-  return form;
-}
-
-function requestFor(endpoint: Endpoint, input: object, options: CallOptions) {
+function request(endpoint: Endpoint, input: object, options: CallOptions, signal: AbortSignal) {
   const session = useSession.getState();
   const { idempotencyKey, file, membershipId = membershipOf(session)?.id } = options;
   const { url, body } = requestParts(endpoint, input);
@@ -48,13 +39,10 @@ function requestFor(endpoint: Endpoint, input: object, options: CallOptions) {
   if (membershipId && typeof endpoint.access !== 'string')
     headers[HEADERS.membership] = membershipId;
   if (idempotencyKey) headers[HEADERS.idempotencyKey] = idempotencyKey;
-  if (body && !file) headers['Content-Type'] = 'application/json';
-  return {
-    url: API_URL + url,
-    method: endpoint.method,
-    headers,
-    body: body && (file ? multipart(body, file) : JSON.stringify(body)),
-  };
+  if (body && file) return upload({ url: API_URL + url, headers, fields: body, signal }, file);
+  if (body) headers['Content-Type'] = 'application/json';
+  const { method } = endpoint;
+  return fetch(API_URL + url, { method, headers, body: body && JSON.stringify(body), signal });
 }
 
 /** A proxy's error page is not JSON, so it throws here and counts as no answer. */
@@ -72,13 +60,13 @@ async function exchange<Value>(
 ): Promise<Outcome<Value>> {
   const carriesFile = endpoint.upload || endpoint.answer === 'file';
   const giveUp = new AbortController();
+  options.file?.cancelled.addEventListener('abort', () => giveUp.abort());
   const timers = [setTimeout(() => giveUp.abort(), PATIENCE_MS[carriesFile ? 'file' : 'request'])];
   if (!carriesFile && !isWrite(endpoint)) {
     timers.push(setTimeout(() => setOffline(true), PATIENCE_MS.slow));
   }
   try {
-    const { url, ...request } = requestFor(endpoint, input, options);
-    const response = await fetch(url, { ...request, signal: giveUp.signal });
+    const response = await request(endpoint, input, options, giveUp.signal);
     const serverTime = response.headers.get(HEADERS.time);
     if (serverTime) setClock(serverTime);
     else tickClock();
@@ -95,6 +83,7 @@ async function exchange<Value>(
 const send: typeof exchange = async (endpoint, input, options, readAnswer) => {
   const { token } = useSession.getState();
   const outcome = await exchange(endpoint, input, options, readAnswer);
+  if (options.file?.cancelled.aborted) return outcome;
   const code = outcome.ok ? undefined : outcome.refusal.code;
   setOffline(code === 'unavailable');
   if (token !== useSession.getState().token) return outcome;

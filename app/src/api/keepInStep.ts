@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { removeLeftoverCopies } from '@/platform/temporaryCopies';
 import { tickClock, useClock } from '@/store/clock';
 import { useConnection } from '@/store/connection';
 import { prefer, usePreferences } from '@/store/preferences';
@@ -16,6 +17,7 @@ export async function restoreStores(): Promise<void> {
   await Promise.allSettled([
     restoreSession(),
     restoreReadCache(),
+    removeLeftoverCopies(),
     useClock.persist.rehydrate(),
     usePreferences.persist.rehydrate(),
   ]);

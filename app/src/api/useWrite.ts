@@ -9,6 +9,7 @@ import { useFormat } from '@/i18n/useFormat';
 import { useOffline } from '@/store/connection';
 import { useTrialEnded } from '@/store/trial';
 import { call } from './client';
+import type { Attachment } from './upload';
 
 /** Why this write cannot be made now. Also for a button that only leads to its form. */
 export function useDisabledReason(name: EndpointName): string | undefined {
@@ -34,7 +35,7 @@ export function useAttempt<Name extends EndpointName>(name: Name) {
   // Kept until the write succeeds, so that a retry after a lost answer is not carried out twice.
   const key = useRef<string>(undefined);
 
-  async function attempt(input: Input<Name>, file?: Blob) {
+  async function attempt(input: Input<Name>, file?: Attachment) {
     if (underWay.current) return undefined;
     const idempotencyKey = key.current ?? newKey();
     key.current = idempotencyKey;
@@ -52,7 +53,7 @@ export function useAttempt<Name extends EndpointName>(name: Name) {
 
 export interface Write<Name extends EndpointName> {
   /** Gives the answer, or nothing if the write was refused or is already under way. */
-  send: (input: Input<Name>, file?: Blob) => Promise<Answer<Name> | undefined>;
+  send: (input: Input<Name>, file?: Attachment) => Promise<Answer<Name> | undefined>;
   busy: boolean;
   disabledReason: string | undefined;
 }
@@ -69,7 +70,7 @@ export function useWrite<Name extends EndpointName>(
   const format = useFormat();
   const { attempt, ...state } = useAttempt(name);
 
-  async function send(input: Input<Name>, file?: Blob) {
+  async function send(input: Input<Name>, file?: Attachment) {
     const outcome = await attempt(input, file);
     if (!outcome || outcome.ok) return outcome?.answer;
     if (onRefused) onRefused(outcome.refusal);

@@ -81,6 +81,7 @@ export const ADDRESSES: Record<RouteName, Address> = {
   CardResult: { path: 'pay/:paymentId', visitors: ['parent'] },
 
   DocumentViewer: { path: 'documents/:documentId', visitors: STAFF },
+  DocumentLog: { path: 'students/:studentId/document-log', visitors: STAFF },
 
   Students: { path: 'students', visitors: STAFF_AND_TEACHER },
   StudentFile: {

@@ -89,6 +89,7 @@ export type Routes = {
   CardResult: { paymentId: string };
 
   DocumentViewer: { documentId: string };
+  DocumentLog: { studentId: string; documentId?: string };
 
   Students: undefined;
   StudentFile: { studentId: string } & Partial<NavigatorScreenParams<StudentFileRoutes>>;

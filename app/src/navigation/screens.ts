@@ -51,6 +51,8 @@ export { CardPaymentScreen as CardPayment } from '@/features/payments/card/CardP
 export { CardResultScreen as CardResult } from '@/features/payments/card/CardResultScreen';
 
 // Documents
+export { DocumentLogScreen as DocumentLog } from '@/features/documents/DocumentLogScreen';
+export { DocumentViewerScreen as DocumentViewer } from '@/features/documents/DocumentViewerScreen';
 
 // Students
 export { ParentEditorScreen as ParentEditor } from '@/features/students/parents/ParentEditorScreen';

@@ -9,6 +9,7 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
+import type { Attachment } from '@/api/upload';
 import { useAttempt } from '@/api/useWrite';
 import { useFormat } from '@/i18n/useFormat';
 import { checkDraft, type Draft } from './checkDraft';
@@ -21,6 +22,8 @@ interface FormOptions<Name extends EndpointName, Values> {
   values: Values;
   /** Needed where the values are not the endpoint's input as they stand. */
   toInput?: (values: Values) => Draft<Name>;
+  /** For an upload. */
+  file?: Attachment;
   onSaved?: (answer: Answer<Name>, values: Values) => unknown;
   /**
    * Answers true for a refusal that the screen shows in its own way. `resubmit` sends the form
@@ -45,7 +48,7 @@ export interface EndpointForm<Values extends FieldValues> extends Pick<
 /** A form that the endpoint's own schema checks, and that shows each refusal beside its cause. */
 export function useEndpointForm<Name extends EndpointName, Values extends FieldValues>(
   name: Name,
-  { values, toInput, onSaved, onRefused }: FormOptions<Name, Values>,
+  { values, toInput, file, onSaved, onRefused }: FormOptions<Name, Values>,
 ): EndpointForm<Values> {
   const format = useFormat();
   const [shownFields] = useState(() => new Set<string>());
@@ -84,7 +87,7 @@ export function useEndpointForm<Name extends EndpointName, Values extends FieldV
 
   async function save(typed: Values, more?: Draft<Name>): Promise<void> {
     const checked = check(typed, more);
-    const outcome = 'input' in checked ? await attempt(checked.input) : undefined;
+    const outcome = 'input' in checked ? await attempt(checked.input, file) : undefined;
     if (!outcome) return;
     if (!outcome.ok) {
       if (!onRefused?.(outcome.refusal, (added) => void save(typed, added))) show(outcome.refusal);

@@ -4,6 +4,7 @@ import { usePagedRead } from '@/api/usePagedRead';
 import { useRead } from '@/api/useRead';
 import { Notice, Segmented, Skeleton } from '@/components';
 import { PagedList } from '@/components/data';
+import { AwaitingCardPayment } from '@/features/payments/card/AwaitingCardPayment';
 import { PaymentRow } from '@/features/payments/PaymentRow';
 import { ChildSwitcher } from '@/features/reports/family/ChildSwitcher';
 import { useFormat } from '@/i18n/useFormat';
@@ -30,6 +31,7 @@ export function FamilyAccount({ studentId }: { studentId: string }) {
   const header = (
     <>
       <ChildSwitcher />
+      <AwaitingCardPayment />
       {balance.loading && <Skeleton summary rows={0} />}
       {balance.data && <BalanceCard studentId={studentId} balance={balance.data} />}
       {balance.data && balance.data.creditKurus > 0 && (

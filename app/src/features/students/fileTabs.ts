@@ -8,3 +8,5 @@ export { ParentsTab as StudentParents } from './parents/ParentsTab';
 // Plan
 
 // Documents
+export { ConsentTab as StudentConsent } from '@/features/documents/ConsentTab';
+export { DocumentsTab as StudentDocuments } from '@/features/documents/DocumentsTab';
