@@ -175,6 +175,11 @@ export const groupRefusals = defineRefusals({
     en: 'The group has future lessons at its present branch. Remove them before you move it.',
     tr: 'Grubun şimdiki şubesinde planlı dersleri var. Taşımadan önce bu dersleri kaldırın.',
   },
+  successor_is_same_teacher: {
+    status: 400,
+    en: 'Choose another teacher to take over the group.',
+    tr: 'Grubu devralması için başka bir öğretmen seçin.',
+  },
   group_has_makeups: {
     status: 409,
     en: 'Make-ups still owed for this group’s lessons: {{items}}. Hold or close them first.',

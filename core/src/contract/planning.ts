@@ -77,9 +77,4 @@ export const planningRefusals = defineRefusals({
     en: 'The timetable differs from the preview, so nothing was saved. Check the lessons and confirm again.',
     tr: 'Ders programı önizlemeden farklı olduğu için hiçbir şey kaydedilmedi. Dersleri kontrol edip yeniden onaylayın.',
   },
-  substitute_is_same_teacher: {
-    status: 400,
-    en: 'Choose another teacher to take over.',
-    tr: 'Devralması için başka bir öğretmen seçin.',
-  },
 });

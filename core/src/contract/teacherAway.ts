@@ -6,6 +6,7 @@ import { defineEndpoints, STAFF } from './endpoint';
 import { count, id, localDate, nothing, pageOf, reason } from './fields';
 
 export const coverPreview = z.object({
+  teacherId: id,
   /** The active colleagues who work at the branches concerned, by name. */
   substitutes: z.array(z.object({ id, name: z.string(), branchIds: z.array(id) })),
   /** `free` holds positions in `substitutes`, which keeps a year of lessons small. */
@@ -13,7 +14,10 @@ export const coverPreview = z.object({
 });
 export type CoverPreview = z.infer<typeof coverPreview>;
 
-/** Where each lesson of the preview goes: to a substitute or, with null, into the make-up pool. */
+/**
+ * Where each lesson of the preview goes: to a substitute, or with null into the make-up pool.
+ * The teacher's own id keeps it with them, as for the half of a day that they do work.
+ */
 export const coverChoices = z
   .array(z.object({ substituteId: id.nullable(), lessonIds: previewedLessonIds }))
   .max(LIMITS.largestPage)

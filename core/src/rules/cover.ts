@@ -5,19 +5,20 @@ export type CoverLesson = CoverPreview['lessons'][number];
 
 export const POOL = 'pool';
 
-/** For each lesson's id, a substitute's id or `POOL`. */
+/** For each lesson's id, who takes it: a substitute's id, the teacher's own, or `POOL`. */
 export type Picks = Record<string, string | undefined>;
 
 export const NO_PICKS: Picks = {};
 
-/** Those of some lessons that can go to a substitute. The pool takes them all. */
+/** Those of some lessons that can go to a substitute. The pool and their own teacher take them all. */
 export function lessonsOpenTo(
-  { substitutes }: CoverPreview,
+  { teacherId, substitutes }: CoverPreview,
   taker: string,
   lessons: readonly CoverLesson[],
 ): CoverLesson[] {
+  if (taker === POOL || taker === teacherId) return [...lessons];
   const position = substitutes.findIndex(({ id }) => id === taker);
-  return lessons.filter(({ free }) => taker === POOL || free.includes(position));
+  return lessons.filter(({ free }) => free.includes(position));
 }
 
 /** Gives a taker every one of these lessons that they can take. */
@@ -50,15 +51,20 @@ export const choicesOf = ({ lessons }: CoverPreview, picks: Picks): CoverChoices
     taker ? { substituteId: taker === POOL ? null : taker, lessonIds } : [],
   );
 
-export function tallyOf(picks: Picks) {
+const isColleague = ({ teacherId }: CoverPreview, taker: string | undefined) =>
+  taker !== undefined && taker !== POOL && taker !== teacherId;
+
+export function tallyOf(preview: CoverPreview, picks: Picks) {
   const takers = Object.values(picks);
-  const pooled = takers.filter((taker) => taker === POOL).length;
-  const undecided = takers.filter((taker) => !taker).length;
-  return { pooled, undecided, covered: takers.length - pooled - undecided };
+  return {
+    covered: takers.filter((taker) => isColleague(preview, taker)).length,
+    pooled: takers.filter((taker) => taker === POOL).length,
+    undecided: takers.filter((taker) => !taker).length,
+  };
 }
 
 /** The colleague who takes most of a group's lessons, and so most likely the group. */
-export function successorFor({ lessons }: CoverPreview, picks: Picks, groupId: string) {
-  const ofGroup = lessons.filter((lesson) => lesson.groupId === groupId);
-  return sharesOf(picks, ofGroup).find(({ taker }) => taker && taker !== POOL)?.taker;
+export function successorFor(preview: CoverPreview, picks: Picks, groupId: string) {
+  const ofGroup = preview.lessons.filter((lesson) => lesson.groupId === groupId);
+  return sharesOf(picks, ofGroup).find(({ taker }) => isColleague(preview, taker))?.taker;
 }

@@ -80,6 +80,8 @@ export const en = {
     goesTo: 'Goes to',
     pool: 'Make-up pool',
     poolDetail: 'Cancelled, to be made up later',
+    keep: 'No change',
+    keepDetail: 'Stays with the teacher',
     free: 'Free',
     freeForAll: 'Free for all',
     freeForSome: 'Free for {{free}} of {{total}}',
@@ -123,9 +125,7 @@ export const en = {
     deactivateQuestion: 'Deactivate {{name}}?',
     deactivateEffect:
       'They have no future lessons or groups left. Their past lessons stay, and you can reactivate them later.',
-    deactivate: 'Deactivate',
     keepActive: 'Keep active',
-    deactivated: 'Teacher deactivated',
   },
 };
 
@@ -211,6 +211,8 @@ export const tr: typeof en = {
     goesTo: 'Dersi alacak',
     pool: 'Telafi havuzu',
     poolDetail: 'İptal edilir, sonra telafi yapılır',
+    keep: 'Değişiklik yok',
+    keepDetail: 'Kendi öğretmeninde kalır',
     free: 'Boş',
     freeForAll: 'Tümünde boş',
     freeForSome: '{{total}} dersin {{free}} tanesinde boş',
@@ -254,8 +256,6 @@ export const tr: typeof en = {
     deactivateQuestion: '{{name}} pasife alınsın mı?',
     deactivateEffect:
       'Planlı dersi ve grubu kalmadı. Geçmiş dersleri saklanır; daha sonra yeniden etkinleştirebilirsiniz.',
-    deactivate: 'Pasife al',
     keepActive: 'Etkin kalsın',
-    deactivated: 'Öğretmen pasife alındı',
   },
 };

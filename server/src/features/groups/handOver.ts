@@ -45,7 +45,7 @@ export async function handOver(
   for (const group of led) {
     const { teacherId } =
       input.groups.find(({ groupId }) => groupId === group.id) ?? refuse('preview_outdated');
-    if (teacherId === teacher.id) refuse('substitute_is_same_teacher');
+    if (teacherId === teacher.id) refuse('successor_is_same_teacher');
     await findBookableTeacher(context, teacherId, group.branchId);
     await db.update(groups).set({ teacherId }).where(eq(groups.id, group.id));
   }

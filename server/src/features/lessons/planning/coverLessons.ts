@@ -4,7 +4,6 @@ import { dateOf } from '@kursiva/core/rules/dates';
 import { dayAt, isFreeIn, spanOf } from '@kursiva/core/rules/spans';
 import type { MemberContext } from '../../../context';
 import { findTeacher } from '../../../db/lookups';
-import { refuse } from '../../../http/refuse';
 import { requireTeachingAt } from '../bookable';
 import { cancelLessons } from '../cancelLessons';
 import { moveLessons, type LessonMove } from '../moveLessons';
@@ -35,7 +34,7 @@ export async function previewCover(
     name,
     branchIds: branchIds.filter(concerned),
   }));
-  if (!first || !last) return { substitutes, lessons: [] };
+  if (!first || !last) return { teacherId: teacher.id, substitutes, lessons: [] };
 
   const days = { firstDay: dayAt(first.span.from), lastDay: dayAt(last.span.to) };
   const diaryOf = await loadBookings(
@@ -43,6 +42,7 @@ export async function previewCover(
     colleagues.map(({ id }) => ({ id, ...days })),
   );
   return {
+    teacherId: teacher.id,
     substitutes,
     lessons: timed.map(({ lesson, span }) => ({
       ...lesson,
@@ -82,7 +82,7 @@ export async function coverLessons(
       pooledIds.push(...idsOf(chosen));
       continue;
     }
-    if (substituteId === id) refuse('substitute_is_same_teacher');
+    if (substituteId === id) continue;
     const substitute = await findTeacher(context, substituteId);
     for (const lesson of chosen) {
       requireTeachingAt(substitute, lesson.branchId);

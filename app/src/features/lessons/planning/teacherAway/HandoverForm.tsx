@@ -53,11 +53,11 @@ export function HandoverForm({ teacher }: { teacher: Teacher }) {
     const confirmed = await confirm({
       title: t('planning.handover.deactivateQuestion', { name: teacher.name }),
       message: t('planning.handover.deactivateEffect'),
-      confirmLabel: t('planning.handover.deactivate'),
+      confirmLabel: t('institution.teachers.deactivate'),
       cancelLabel: t('planning.handover.keepActive'),
     });
     if (confirmed && (await deactivation.send({ id: teacher.id, active: false }))) {
-      toast(t('planning.handover.deactivated'));
+      toast(t('institution.teachers.deactivated'));
     }
   }
 
@@ -130,7 +130,7 @@ export function HandoverForm({ teacher }: { teacher: Teacher }) {
           onChange={(id) => groupsPicked.onChange({ ...groupsPicked.value, [groupId]: id })}
         />
       ))}
-      {tallyOf(picks).pooled > 0 && (
+      {tallyOf(preview, picks).pooled > 0 && (
         <FormText
           form={form}
           name="reason"

@@ -49,6 +49,12 @@ export function TakerSelect({ preview, picks, onPick, lessons, label, hint }: Ta
       detail: availability(free),
       icon: 'person-outline',
     })),
+    {
+      value: preview.teacherId,
+      label: t('planning.cover.keep'),
+      detail: t('planning.cover.keepDetail'),
+      icon: 'remove-circle-outline',
+    },
   ];
 
   const shares = sharesOf(picks, lessons);

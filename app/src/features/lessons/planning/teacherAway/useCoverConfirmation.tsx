@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Read } from '@/api/useRead';
 import { Text } from '@/components';
 
-export const NOTHING_TO_COVER: CoverPreview = { substitutes: [], lessons: [] };
+export const NOTHING_TO_COVER: CoverPreview = { teacherId: '', substitutes: [], lessons: [] };
 
 /** A form screen's button, which waits until every lesson has somewhere to go, and the totals under it. */
 export function useCoverConfirmation(
@@ -14,7 +14,7 @@ export function useCoverConfirmation(
   otherObstacle?: string,
 ) {
   const { t } = useTranslation();
-  const { covered, pooled, undecided } = tallyOf(picks);
+  const { covered, pooled, undecided } = tallyOf(read.data ?? NOTHING_TO_COVER, picks);
   const disabledReason =
     undecided > 0 ? t('planning.cover.stillOpen', { count: undecided }) : otherObstacle;
   const disabled = !read.data || read.refreshing || disabledReason !== undefined;
