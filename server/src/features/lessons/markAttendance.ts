@@ -50,23 +50,18 @@ export async function markAttendance(
     const markedAt = given.markedAt ? new Date(given.markedAt) : undefined;
     return {
       ...given,
-      differs: given.mark !== place.mark,
-      hadGrant: place.makeupGranted,
+      endsGrant: place.makeupGranted && given.mark !== place.mark,
       outdated: isOutdated({ userId, markedAt, seenRevision: given.seenRevision }, place, now),
     };
   });
   const studentsOf = (marks: typeof judged) => marks.map(({ studentId }) => studentId);
   const accepted = judged.filter(({ outdated }) => !outdated);
 
-  await withdrawGrants(
-    context,
-    lesson,
-    studentsOf(accepted.filter((given) => given.hadGrant && given.differs)),
-  );
+  await withdrawGrants(context, lesson, studentsOf(accepted.filter(({ endsGrant }) => endsGrant)));
   await storeMarks(context, { id: lesson.id, marks: accepted });
   await settleLessons(context, [lesson.id]);
   return {
     ...(await getLesson(context, lesson)),
-    outdatedStudentIds: studentsOf(judged.filter((given) => given.outdated && given.differs)),
+    outdatedStudentIds: studentsOf(judged.filter(({ outdated }) => outdated)),
   };
 }
