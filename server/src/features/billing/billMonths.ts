@@ -2,6 +2,7 @@ import { DAY_MS, firstDayOf, monthOf, type LocalDate } from '@kursiva/core/rules
 import { institutionStatus } from '@kursiva/core/rules/trial';
 import { zoneOf } from '@kursiva/core/rules/zone';
 import { and, eq, gt, lt, lte, or, sql } from 'drizzle-orm';
+import pMap from 'p-map';
 import { inInstitution, type InstitutionContext, type Services } from '../../context';
 import { plans } from '../../db/tables/billing';
 import { institutions } from '../../db/tables/institution';
@@ -36,14 +37,11 @@ export async function billMonths(services: Services): Promise<void> {
       ),
     );
 
-  const failures: unknown[] = [];
-  for (const institution of nearlyDue) {
-    if (institution.nextMonthOn > zoneOf(institution.timezone).dateOf(now)) continue;
-    await inInstitution(services, institution.id, billMonthsBegun).catch((error: unknown) =>
-      failures.push(error),
-    );
-  }
-  if (failures.length > 0) throw failures[0];
+  const due = nearlyDue.filter((row) => row.nextMonthOn <= zoneOf(row.timezone).dateOf(now));
+  await pMap(due, ({ id }) => inInstitution(services, id, billMonthsBegun), {
+    concurrency: 2,
+    stopOnError: false,
+  });
 }
 
 /**

@@ -1,5 +1,7 @@
 import type { PaymentMethod } from '@kursiva/core/contract/charges';
 import { fillInOrder } from '@kursiva/core/rules/allocation';
+import { groupBy } from '@kursiva/core/rules/groupBy';
+import { sumKurus } from '@kursiva/core/rules/money';
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { InstitutionContext } from '../../context';
@@ -28,23 +30,15 @@ export interface StoredPayment {
 }
 
 function splitByStudentAndBranch({ charges, amountKurus }: NewPayment): Part[] {
-  const parts = new Map<string, Part>();
+  const partOf = (charge: PayableCharge) => `${charge.studentId} ${charge.branchId}`;
   const shares = fillInOrder(amountKurus, charges, (charge) => charge.remainingKurus);
-  for (const { item: charge, kurus } of shares) {
-    const { studentId, branchId } = charge;
-    const key = `${studentId} ${branchId}`;
-    const part = parts.get(key) ?? {
-      id: randomUUID(),
-      studentId,
-      branchId,
-      chargeIds: charges
-        .filter((other) => other.studentId === studentId && other.branchId === branchId)
-        .map((other) => other.id),
-      amountKurus: 0,
-    };
-    parts.set(key, { ...part, amountKurus: part.amountKurus + kurus });
-  }
-  return [...parts.values()];
+  return [...groupBy(shares, (share) => partOf(share.item))].map(([part, itsShares]) => ({
+    id: randomUUID(),
+    studentId: itsShares[0].item.studentId,
+    branchId: itsShares[0].item.branchId,
+    chargeIds: charges.filter((charge) => partOf(charge) === part).map((charge) => charge.id),
+    amountKurus: sumKurus(itsShares, (share) => share.kurus),
+  }));
 }
 
 /** Money that has been received starts as credit, until it is placed on its charges. */

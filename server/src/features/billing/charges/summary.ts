@@ -10,23 +10,28 @@ import { isUnpaid, overdueTotal, unpaidTotal } from '../moneySql';
 import { countUnpriced } from '../plans/lessonPricing';
 import { collectedBetween, creditHeld } from '../totals';
 
-export async function getCollectionsSummary(
-  context: MemberContext,
-  { branchId }: Parsed<'getCollectionsSummary'>,
-): Promise<Answer<'getCollectionsSummary'>> {
+export async function monthsMoney(context: MemberContext, branchId?: string) {
   const { db, scope, today } = context;
-  const month = monthOf(today);
-  const [from, to] = [firstDayOf(month), lastDayOf(month)];
-  const [collectedKurus, owed, creditKurus, unpricedCount] = await Promise.all([
+  const [from, to] = [firstDayOf(monthOf(today)), lastDayOf(monthOf(today))];
+  const [collectedKurus, owed] = await Promise.all([
     collectedBetween(context, { from, to, branchId }),
     db
       .select({ remainingKurus: unpaidTotal, overdueKurus: overdueTotal(today) })
       .from(charges)
       .where(and(visibleMoney(scope, charges, branchId), isUnpaid, lte(charges.dueDate, to)))
       .then(found),
+  ]);
+  return { ...owed, collectedKurus, expectedKurus: collectedKurus + owed.remainingKurus };
+}
+
+export async function getCollectionsSummary(
+  context: MemberContext,
+  { branchId }: Parsed<'getCollectionsSummary'>,
+): Promise<Answer<'getCollectionsSummary'>> {
+  const [money, creditKurus, unpricedCount] = await Promise.all([
+    monthsMoney(context, branchId),
     creditHeld(context, branchId ? eq(paymentParts.branchId, branchId) : undefined),
     countUnpriced(context, branchId),
   ]);
-  const expectedKurus = collectedKurus + owed.remainingKurus;
-  return { month, collectedKurus, expectedKurus, ...owed, creditKurus, unpricedCount };
+  return { month: monthOf(context.today), ...money, creditKurus, unpricedCount };
 }

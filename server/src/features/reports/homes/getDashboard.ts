@@ -7,7 +7,7 @@ import { found } from '../../../db/queries';
 import { visibleLessons, visibleMoney, visibleStudents, visibleTeachers } from '../../../db/scope';
 import { charges } from '../../../db/tables/billing';
 import { lessons, makeupItems } from '../../../db/tables/lessons';
-import { getCollectionsSummary } from '../../billing/charges/summary';
+import { monthsMoney } from '../../billing/charges/summary';
 import { isOverdue } from '../../billing/moneySql';
 import { hasEnded } from '../../lessons/listLessons';
 import { loadLessons } from '../../lessons/loadLessons';
@@ -75,7 +75,7 @@ export async function getDashboard(
     await Promise.all([
       countEverything(context, heldToday, branchId),
       lessonsAroundNow(context, heldToday),
-      getCollectionsSummary(context, { branchId }),
+      monthsMoney(context, branchId),
     ]);
   const oldestDays = oldest && Math.max(0, daysBetween(zone.dateOf(oldest), today));
   return {
