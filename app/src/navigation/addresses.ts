@@ -67,7 +67,6 @@ export const ADDRESSES: Record<RouteName, Address> = {
   Credits: { path: 'collections/credit', visitors: STAFF },
   PaymentDetail: { path: 'payments/:paymentId', visitors: STAFF_AND_FAMILY },
   PlanDetail: { path: 'students/:studentId/plans/:planId', visitors: STAFF },
-  OneOffCharge: { path: 'students/:studentId/charges/new', visitors: STAFF },
   Statement: { path: 'statements/:studentId', visitors: STAFF_AND_FAMILY },
   NotPriced: { path: 'collections/not-priced', visitors: STAFF },
   Receivables: { path: 'collections/receivables', visitors: STAFF },

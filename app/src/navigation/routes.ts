@@ -75,9 +75,8 @@ export type Routes = {
   Credits: undefined;
   PaymentDetail: { paymentId: string };
   PlanDetail: { studentId: string; planId: string };
-  OneOffCharge: { studentId: string };
   Statement: { studentId: string };
-  NotPriced: { studentId?: string } | undefined;
+  NotPriced: { studentId?: string; pricing?: 'unpriced' | 'free' } | undefined;
   Receivables: { month?: LocalMonth } | undefined;
   DayPayments: { date?: LocalDate } | undefined;
 

@@ -30,6 +30,10 @@ export { HolidaysScreen as Holidays } from '@/features/lessons/planning/closedDa
 export { TeacherAwayScreen as TeacherAway } from '@/features/lessons/planning/teacherAway/TeacherAwayScreen';
 
 // Plans
+export { PlanEditorScreen as PlanEditor } from '@/features/billing/plans/editor/PlanEditorScreen';
+export { PlanDetailScreen as PlanDetail } from '@/features/billing/plans/PlanDetailScreen';
+export { NotPricedScreen as NotPriced } from '@/features/billing/plans/pricing/NotPricedScreen';
+export { StatementScreen as Statement } from '@/features/billing/plans/StatementScreen';
 
 // Charges and payments
 export { CollectionsScreen as Collections } from '@/features/billing/CollectionsScreen';

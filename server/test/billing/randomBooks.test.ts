@@ -167,13 +167,14 @@ async function checkChargesFollowLessons({ desk, studentIds, books }: School) {
   }
 }
 
-/** Gives the first random steps lessons and money to work on. */
+/** Gives the first random steps lessons, debts and credit to work on. */
 const OPENING: [string, Dice][] = [
   ['lesson', [1, 0, 35, 0]],
   ['lesson', [1, 1, 45, 0]],
   ['collect', [0, 0, 0, 0]],
   ['lesson', [1, 0, 20, 0]],
   ['lesson', [1, 1, 45, 0]],
+  ['correct', [0, 0, 0, 2]],
 ];
 
 const die = fc.noBias(fc.nat(500_000));

@@ -6,6 +6,7 @@
 export { ParentsTab as StudentParents } from './parents/ParentsTab';
 
 // Plan
+export { PlanTab as StudentPlan } from '@/features/billing/plans/PlanTab';
 
 // Documents
 export { ConsentTab as StudentConsent } from '@/features/documents/ConsentTab';
