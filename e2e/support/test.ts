@@ -102,3 +102,6 @@ export async function choose(page: Page, label: string, option: string) {
 /** Presses a button of the dialog or sheet in front. */
 export const confirmWith = (page: Page, name: string) =>
   page.getByRole('dialog').last().getByRole('button', { name, exact: true }).click();
+
+export const heading = (page: Page, name: string | RegExp) =>
+  page.getByRole('heading', { name, exact: true });
