@@ -87,6 +87,11 @@ module.exports = defineConfig([
     ignores: ['app/src/api/**'],
     rules: { 'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest'] },
   },
+  // Playwright reads a fixture's needs from this pattern, also when it has none.
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['warn', { allowObjectPatternsAsParameters: true }] },
+  },
   {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },

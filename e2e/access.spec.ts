@@ -1,9 +1,22 @@
 import { DAY_MS } from '@kursiva/core/rules/dates';
 import { newPhone } from '../server/test/support/school';
 import { signInOnScreen } from './support/signIn';
-import { button, confirmWith, cutOffServer, expect, field, heading, shown, tab, test } from './support/test';
+import {
+  button,
+  confirmWith,
+  cutOffServer,
+  expect,
+  field,
+  heading,
+  shown,
+  tab,
+  test,
+} from './support/test';
 
-test('acceptance 1: a new owner completes setup and sees 60 trial days and no students', async ({ page, server }) => {
+test('acceptance 1: a new owner completes setup and sees 60 trial days and no students', async ({
+  page,
+  server,
+}) => {
   await page.goto('/');
   await signInOnScreen(page, server, ' New.Owner@Example.com ', 'new.owner@example.com');
   await expect(heading(page, 'Ask your institution for an invitation')).toBeVisible();
@@ -24,19 +37,31 @@ test('acceptance 1: a new owner completes setup and sees 60 trial days and no st
   await expect(shown(page, 'Add your first student')).toBeVisible();
 });
 
-test('each role goes from its invitation link to its own home', async ({ page, server, school }) => {
+test('each role goes from its invitation link to its own home', async ({
+  page,
+  server,
+  school,
+}) => {
   const student = await school.addStudent();
   const family = ['Home', 'Lessons', 'Payments', 'Account'];
   const invitees = [
     { role: 'manager', tabs: ['Dashboard', 'Calendar', 'Students', 'Collections', 'More'] },
-    { role: 'teacher', personId: (await school.addTeacher()).id, tabs: ['Home', 'Calendar', 'Students', 'Make-ups', 'Account'] },
+    {
+      role: 'teacher',
+      personId: (await school.addTeacher()).id,
+      tabs: ['Home', 'Calendar', 'Students', 'Make-ups', 'Account'],
+    },
     { role: 'parent', personId: (await school.addParent([student.id])).id, tabs: family },
     { role: 'student', personId: student.id, tabs: family },
   ] as const;
 
   for (const { tabs, ...invitee } of invitees) {
     const targetPhone = newPhone();
-    const { code } = await school.owner.call('createInvitation', { ...invitee, targetPhone, branchIds: [school.branchId] });
+    const { code } = await school.owner.call('createInvitation', {
+      ...invitee,
+      targetPhone,
+      branchIds: [school.branchId],
+    });
     await page.goto(`/invite/${code}`);
     await expect(field(page, 'Invite code (if you have one)')).toHaveValue(String(code));
     await signInOnScreen(page, server, targetPhone.replace('+90', '0 '), targetPhone);
@@ -47,13 +72,23 @@ test('each role goes from its invitation link to its own home', async ({ page, s
     await button(page, 'Sign out').click();
     await confirmWith(page, 'Sign out');
     await expect(heading(page, 'Sign in')).toBeVisible();
-    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/token|kursiva\.read|Moda/);
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(
+      /token|kursiva\.read|Moda/,
+    );
   }
 });
 
-test('sign-in survives an unreachable server, a wrong code and refused invitations', async ({ page, server, school }) => {
+test('sign-in survives an unreachable server, a wrong code and refused invitations', async ({
+  page,
+  server,
+  school,
+}) => {
   const invite = () =>
-    school.owner.call('createInvitation', { role: 'manager', targetPhone: newPhone(), branchIds: [school.branchId] });
+    school.owner.call('createInvitation', {
+      role: 'manager',
+      targetPhone: newPhone(),
+      branchIds: [school.branchId],
+    });
   const [expired, used] = [await invite(), await invite()];
   await server.signIn(undefined, used.code);
   server.clock.advance(8 * DAY_MS);
@@ -85,10 +120,18 @@ test('sign-in survives an unreachable server, a wrong code and refused invitatio
   expect(await page.evaluate(() => localStorage.getItem('kursiva.token'))).toBeNull();
 });
 
-test('a teacher accepts a parent’s invitation, switches between the two and deletes the account', async ({ page, school, open }) => {
+test('a teacher accepts a parent’s invitation, switches between the two and deletes the account', async ({
+  page,
+  school,
+  open,
+}) => {
   const teacher = await school.join('teacher', { personId: (await school.addTeacher()).id });
   const parent = await school.addParent([(await school.addStudent()).id]);
-  const { code } = await school.owner.call('createInvitation', { role: 'parent', personId: parent.id, targetPhone: newPhone() });
+  const { code } = await school.owner.call('createInvitation', {
+    role: 'parent',
+    personId: parent.id,
+    targetPhone: newPhone(),
+  });
 
   await open(teacher, `/invite/${code}`);
   await button(page, 'Join').click();

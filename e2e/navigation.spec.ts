@@ -1,7 +1,21 @@
 import { signInOnScreen } from './support/signIn';
-import { button, confirmWith, cutOffServer, expect, field, heading, shown, tab, test } from './support/test';
+import {
+  button,
+  confirmWith,
+  cutOffServer,
+  expect,
+  field,
+  heading,
+  shown,
+  tab,
+  test,
+} from './support/test';
 
-test('a link outlasts signing in and a reload, and has a way back', async ({ page, server, school }) => {
+test('a link outlasts signing in and a reload, and has a way back', async ({
+  page,
+  server,
+  school,
+}) => {
   const student = await school.addStudent('İpek Işık');
   const { user } = await school.owner.call('getAccount', {});
   await page.goto(`/students/${student.id}/parents`);
@@ -26,7 +40,11 @@ test('a link outlasts signing in and a reload, and has a way back', async ({ pag
   await expect(heading(page, /^Hello/)).toBeVisible();
 });
 
-test('on a desk the menu stands beside every screen and lists what More holds', async ({ page, school, open }) => {
+test('on a desk the menu stands beside every screen and lists what More holds', async ({
+  page,
+  school,
+  open,
+}) => {
   await school.addTeacher('Deniz Aksoy');
   await page.setViewportSize({ width: 1280, height: 800 });
   await open(school.owner);
@@ -41,7 +59,11 @@ test('on a desk the menu stands beside every screen and lists what More holds', 
   await expect(heading(page, 'Students')).toBeVisible();
 });
 
-test('offline shows saved data across a reload, disables writes and recovers by itself', async ({ page, school, open }) => {
+test('offline shows saved data across a reload, disables writes and recovers by itself', async ({
+  page,
+  school,
+  open,
+}) => {
   await school.addStudent('İpek Işık');
   await open(school.owner, '/students');
   await expect(shown(page, 'İpek Işık')).toBeVisible();

@@ -5,7 +5,9 @@ import { useFormat } from '@/i18n/useFormat';
 
 test('formats follow the language, and read wall-clock text as it is written', async () => {
   const { result } = renderHook(useFormat);
-  const written = ({ day, dateRange, weekdayShort, relativeDateTime, timeRange, count, percent } = result.current) => [
+  const written = (
+    { day, dateRange, weekdayShort, relativeDateTime, timeRange, count, percent } = result.current,
+  ) => [
     day('2027-01-07T00:30:00+03:00'),
     dateRange('2026-12-28', '2027-01-03'),
     weekdayShort('2027-01-09'),
@@ -14,9 +16,25 @@ test('formats follow the language, and read wall-clock text as it is written', a
     count(1204),
     percent(0.64),
   ];
-  expect(written()).toEqual(['Thursday, 7 January', '28 Dec 2026 – 3 Jan 2027', 'Sat', 'Tomorrow 17:00', '23:30 – 00:30', '1,204', '64%']);
+  expect(written()).toEqual([
+    'Thursday, 7 January',
+    '28 Dec 2026 – 3 Jan 2027',
+    'Sat',
+    'Tomorrow 17:00',
+    '23:30 – 00:30',
+    '1,204',
+    '64%',
+  ]);
   await act(() => i18n.changeLanguage('tr'));
-  expect(written()).toEqual(['7 Ocak Perşembe', '28 Ara 2026 – 3 Oca 2027', 'Cmt', 'Yarın 17:00', '23:30 – 00:30', '1.204', '%64']);
+  expect(written()).toEqual([
+    '7 Ocak Perşembe',
+    '28 Ara 2026 – 3 Oca 2027',
+    'Cmt',
+    'Yarın 17:00',
+    '23:30 – 00:30',
+    '1.204',
+    '%64',
+  ]);
 });
 
 test.each(['<b>Ada</b>', '$t(common.save)', '$& $1', '{{code}}', '{{institution}}'])(
@@ -37,7 +55,9 @@ function textsIn(catalogue: object, path = ''): [string, string][] {
 test('no Turkish text asks for a value that its English one is not given', () => {
   const english = new Map(textsIn(en));
   const strays = textsIn(tr).filter(([key, text]) =>
-    text.match(/{{(?!count)\w+}}/g)?.some((placeholder) => !english.get(key)?.includes(placeholder)),
+    text
+      .match(/{{(?!count)\w+}}/g)
+      ?.some((placeholder) => !english.get(key)?.includes(placeholder)),
   );
   expect(strays).toEqual([]);
 });

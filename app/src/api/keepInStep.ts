@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { removeLeftoverCopies } from '@/platform/temporaryCopies';
+import { forgetSharedFile } from '@/platform/shareFile';
 import { tickClock, useClock } from '@/store/clock';
 import { useConnection } from '@/store/connection';
 import { prefer, usePreferences } from '@/store/preferences';
@@ -29,6 +30,7 @@ export async function restoreStores(): Promise<void> {
 export function keepInStep(): () => void {
   const stopFollowingSession = useSession.subscribe((session, before) => {
     forgetLostMemberships();
+    if (before.token && !session.token) forgetSharedFile();
     if (membershipOf(session)?.id !== membershipOf(before)?.id) prefer({ branchId: null });
     const language = session.account?.user.language;
     if (language && language !== before.account?.user.language) prefer({ language });

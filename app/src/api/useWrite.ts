@@ -25,7 +25,7 @@ export function useDisabledReason(name: EndpointName): string | undefined {
 }
 
 /** Not a UUID, which browsers make only for pages served over HTTPS. */
-const newKey = () => getRandomValues(new Uint32Array(4)).join('-');
+export const newIdempotencyKey = () => getRandomValues(new Uint32Array(4)).join('-');
 
 /** A write with its whole outcome. A second attempt while one is under way has none. */
 export function useAttempt<Name extends EndpointName>(name: Name) {
@@ -37,7 +37,7 @@ export function useAttempt<Name extends EndpointName>(name: Name) {
 
   async function attempt(input: Input<Name>, file?: Attachment) {
     if (underWay.current) return undefined;
-    const idempotencyKey = key.current ?? newKey();
+    const idempotencyKey = key.current ?? newIdempotencyKey();
     key.current = idempotencyKey;
     underWay.current = true;
     setBusy(true);

@@ -110,6 +110,8 @@ function formatsIn(language: Language) {
     count,
     /** 0.64 → %64 */
     percent: (share: number) => t('common.percent', { value: Math.round(share * 100) }),
+    /** A deleted student's name is empty. */
+    studentName: (name: string) => name || t('common.deletedStudent'),
     money: formatMoney,
     phone: formatPhone,
     refusal: (refusal: Refusal) => refusalText(refusal, language),

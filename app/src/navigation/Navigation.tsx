@@ -5,6 +5,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { colors } from '@/constants/theme';
 import { linkingFor, takeAwaitedState } from './linking';
@@ -12,8 +13,8 @@ import type { StackRoutes } from './routes';
 import { screensOf } from './screensOf';
 import { useVisitor } from './useVisitor';
 
-// On the web too, so that a tab out of sight is also out of the keyboard's reach.
-enableScreens();
+// As on a phone, so that a tab out of sight is also out of the keyboard's reach.
+if (Platform.OS === 'web') enableScreens();
 
 const THEME = {
   ...DefaultTheme,

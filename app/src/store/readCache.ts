@@ -11,6 +11,8 @@ export interface CacheEntry {
   answer?: unknown;
   /** The answer as JSON, to weigh it and to notice that a refresh changed nothing. */
   json?: string;
+  /** When the answer came, by the device's clock. */
+  savedAt?: number;
   /** Why the last try failed. */
   refusal?: Refusal;
 }
@@ -68,9 +70,10 @@ function put(key: string, entry: CacheEntry): void {
 export function cacheAnswer(key: string, answer: unknown, persist: boolean): void {
   const json = JSON.stringify(answer);
   const cached = entryAt(key);
-  put(key, { json, answer: cached?.json === json ? cached.answer : answer });
+  const savedAt = Date.now();
+  put(key, { json, savedAt, answer: cached?.json === json ? cached.answer : answer });
   if (!persist || !entryAt(key)) return;
-  ignoreFailure(AsyncStorage.setItem(STORED + key, `{"savedAt":${Date.now()},"answer":${json}}`));
+  ignoreFailure(AsyncStorage.setItem(STORED + key, `{"savedAt":${savedAt},"answer":${json}}`));
 }
 
 export function cacheRefusal(key: string, refusal: Refusal, keepAnswer: boolean): void {
@@ -94,10 +97,10 @@ export async function restoreReadCache(): Promise<void> {
   const saved = (await AsyncStorage.multiGet(names)).flatMap(([name, text]) => {
     if (!text) return [];
     const { savedAt, answer }: { savedAt: number; answer: unknown } = JSON.parse(text);
-    return { key: name.slice(STORED.length), savedAt, answer, json: text };
+    return { key: name.slice(STORED.length), savedAt, answer, json: JSON.stringify(answer) };
   });
   saved.sort((one, other) => one.savedAt - other.savedAt);
   useReadCache.setState({
-    entries: new Map(saved.map(({ key, answer, json }) => [key, { answer, json }])),
+    entries: new Map(saved.map(({ key, ...entry }) => [key, entry])),
   });
 }

@@ -7,7 +7,9 @@ import { accountOf, signInAs } from '../support/render';
 
 /** The link comes later than React Navigation would wait by itself. */
 function startColdAt(url: string) {
-  jest.mocked(Linking.getInitialURL).mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 250, url)));
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 250, url)));
   render(<App />);
 }
 
@@ -16,10 +18,16 @@ test.each(['kursiva://invite/7KQ4M2XD', 'https://app.example.com/invite/7KQ4M2XD
   async (url) => {
     const requests = serve({
       requestCode: () => ({ sentTo: '+905320000012' }),
-      verifyCode: () => ({ ...accountOf('teacher'), token: 'fresh', joinedMembershipId: 'teacher' }),
+      verifyCode: () => ({
+        ...accountOf('teacher'),
+        token: 'fresh',
+        joinedMembershipId: 'teacher',
+      }),
     });
     startColdAt(url);
-    expect(await screen.findByLabelText('Invite code (if you have one)')).toHaveDisplayValue('7KQ4M2XD');
+    expect(await screen.findByLabelText('Invite code (if you have one)')).toHaveDisplayValue(
+      '7KQ4M2XD',
+    );
 
     fireEvent.changeText(screen.getByLabelText('E-mail or mobile number'), '0532 000 00 12');
     fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
@@ -27,7 +35,11 @@ test.each(['kursiva://invite/7KQ4M2XD', 'https://app.example.com/invite/7KQ4M2XD
     fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
 
     await screen.findByLabelText('Account');
-    expect(requests.at(-1)?.input).toEqual({ identifier: '+905320000012', code: '123456', inviteCode: '7KQ4M2XD' });
+    expect(requests.at(-1)?.input).toEqual({
+      identifier: '+905320000012',
+      code: '123456',
+      inviteCode: '7KQ4M2XD',
+    });
     expect(await SecureStore.getItemAsync('kursiva.token')).toBe('fresh');
   },
 );

@@ -5,12 +5,20 @@ import { call } from '@/api/client';
 import { keepInStep, restoreStores } from '@/api/keepInStep';
 import { prefetch } from '@/api/reads';
 import { useNow } from '@/store/clock';
-import { CACHE_BOUNDS, cacheAnswer, entryAt, readerOf, useReadCache, watchEntry } from '@/store/readCache';
+import {
+  CACHE_BOUNDS,
+  cacheAnswer,
+  entryAt,
+  readerOf,
+  useReadCache,
+  watchEntry,
+} from '@/store/readCache';
 import { chooseMembership, endSession, membershipOf, useSession } from '@/store/session';
 import { refusal, serve } from '../support/api';
 import { accountOf, signInAs } from '../support/render';
 
-const savedReads = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('kursiva.read'));
+const savedReads = async () =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('kursiva.read'));
 const readers = () => [...useReadCache.getState().entries.keys()].map(readerOf);
 
 let stop;
@@ -28,8 +36,13 @@ describe('the token', () => {
     await restoreStores();
     await call('listStudents', {});
 
-    expect(requests[0]?.headers).toEqual({ Authorization: 'Bearer token', 'X-Membership-Id': 'parent' });
-    expect(String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain('token');
+    expect(requests[0]?.headers).toEqual({
+      Authorization: 'Bearer token',
+      'X-Membership-Id': 'parent',
+    });
+    expect(String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(
+      'token',
+    );
   });
 
   test('does not sign anyone in after a reinstall', async () => {
@@ -71,11 +84,13 @@ describe('the cache', () => {
 
   test('keeps within its bounds by dropping the oldest answers that no screen shows', async () => {
     const release = watchEntry('teacher 0', true);
-    for (let key = 0; key < CACHE_BOUNDS.entries + 10; key++) cacheAnswer(`teacher ${key}`, key, true);
+    for (let key = 0; key < CACHE_BOUNDS.entries + 10; key++)
+      cacheAnswer(`teacher ${key}`, key, true);
     expect([0, 9, 10].map((key) => entryAt(`teacher ${key}`)?.answer)).toEqual([0, undefined, 10]);
     release();
 
-    for (const key of ['a', 'b']) cacheAnswer(`teacher ${key}`, key.repeat(CACHE_BOUNDS.characters * 0.6), true);
+    for (const key of ['a', 'b'])
+      cacheAnswer(`teacher ${key}`, key.repeat(CACHE_BOUNDS.characters * 0.6), true);
     expect(await savedReads()).toEqual(['kursiva.read teacher b']);
   });
 });

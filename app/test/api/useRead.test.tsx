@@ -10,8 +10,10 @@ import { refusal, serve } from '../support/api';
 import { OnScreen, signInAs } from '../support/render';
 
 const wrapper = OnScreen;
-const readStudent = (options = {}) => renderHook(() => useRead('getStudent', { id: 'ada' }, options), { wrapper });
-const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+const readStudent = (options = {}) =>
+  renderHook(() => useRead('getStudent', { id: 'ada' }, options), { wrapper });
+const stored = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 beforeEach(() => signInAs('owner'));
 afterEach(() => jest.useRealTimers());
@@ -46,16 +48,21 @@ test('a write refreshes the read, and an answer from before it does not overwrit
   expect(result.current.data).toEqual({ name: 'After' });
 });
 
-test.each(['not_found', 'forbidden'] as const)('a record that now answers %s leaves the device', async (code) => {
-  serve({ getStudent: () => ({ name: 'Ada' }) });
-  const { result } = readStudent();
-  await waitFor(async () => expect(await stored()).toContain('Ada'));
+test.each(['not_found', 'forbidden'] as const)(
+  'a record that now answers %s leaves the device',
+  async (code) => {
+    serve({ getStudent: () => ({ name: 'Ada' }) });
+    const { result } = readStudent();
+    await waitFor(async () => expect(await stored()).toContain('Ada'));
 
-  serve({ getStudent: () => refusal(code) });
-  act(markReadsStale);
-  await waitFor(() => expect(result.current).toMatchObject({ data: undefined, refusal: { code } }));
-  expect(await stored()).not.toContain('Ada');
-});
+    serve({ getStudent: () => refusal(code) });
+    act(markReadsStale);
+    await waitFor(() =>
+      expect(result.current).toMatchObject({ data: undefined, refusal: { code } }),
+    );
+    expect(await stored()).not.toContain('Ada');
+  },
+);
 
 test('an answer that is not to be persisted lives only while it is shown', async () => {
   serve({ getStudent: () => ({ name: 'Ada' }) });
@@ -69,7 +76,8 @@ test('an answer that is not to be persisted lives only while it is shown', async
 test('a skipped read asks nothing, and a debounced one asks only for the last input', async () => {
   const requests = serve({ listStudents: ({ input }) => ({ total: String(input.q).length }) });
   const { result, rerender } = renderHook(
-    (q: string) => useRead('listStudents', q ? { q } : skip, { debounceMs: 30, keepPrevious: true }),
+    (q: string) =>
+      useRead('listStudents', q ? { q } : skip, { debounceMs: 30, keepPrevious: true }),
     { wrapper, initialProps: '' },
   );
   for (const q of ['i', 'ip']) rerender(q);
@@ -90,7 +98,11 @@ test('a slow server counts as offline, and a failed read is asked again once it 
   await act(async () => cut());
 
   const stop = keepInStep();
-  serve({ getHealth: () => ({}), getAccount: () => refusal('server_error'), getStudent: () => ({ name: 'Ada' }) });
+  serve({
+    getHealth: () => ({}),
+    getAccount: () => refusal('server_error'),
+    getStudent: () => ({ name: 'Ada' }),
+  });
   await act(() => jest.advanceTimersByTimeAsync(HEARTBEAT_MS));
   await waitFor(() => expect(result.current.data).toEqual({ name: 'Ada' }));
   expect(useConnection.getState().offline).toBe(false);
@@ -102,7 +114,10 @@ describe('a list in pages', () => {
     serve({
       listStudents: ({ input: { cursor = 0, limit = 50 } }) => {
         const end = Number(cursor) + Number(limit);
-        const items = Array.from({ length }, (_, index) => first + index).slice(Number(cursor), end);
+        const items = Array.from({ length }, (_, index) => first + index).slice(
+          Number(cursor),
+          end,
+        );
         return { items, nextCursor: end < length ? String(end) : null };
       },
     });
@@ -120,12 +135,16 @@ describe('a list in pages', () => {
     serveNumbers(500, 1000);
     act(markReadsStale);
     await waitFor(() => expect(result.current.data?.items[0]).toBe(1000));
-    expect(result.current.data?.items).toEqual(Array.from({ length: 100 }, (_, index) => 1000 + index));
+    expect(result.current.data?.items).toEqual(
+      Array.from({ length: 100 }, (_, index) => 1000 + index),
+    );
   });
 
   test('can be loaded whole', async () => {
     const requests = serveNumbers(450);
-    const { result } = renderHook(() => usePagedRead('listStudents', {}, { all: true }), { wrapper });
+    const { result } = renderHook(() => usePagedRead('listStudents', {}, { all: true }), {
+      wrapper,
+    });
     await waitFor(() => expect(result.current.data?.items).toHaveLength(450));
     expect(requests).toHaveLength(3);
   });

@@ -24,7 +24,9 @@ test('an idempotency key lasts until the write succeeds or conflicts', async () 
 test('a double tap sends once and succeeds once', async () => {
   const requests = serve({ createStudent: () => ({ id: 'ada' }) });
   const { result } = renderHook(() => useWrite('createStudent'));
-  const answers = await act(() => Promise.all([result.current.send(ADA), result.current.send(ADA)]));
+  const answers = await act(() =>
+    Promise.all([result.current.send(ADA), result.current.send(ADA)]),
+  );
   expect(answers).toEqual([{ id: 'ada' }, undefined]);
   expect(requests).toHaveLength(1);
 });
@@ -43,10 +45,16 @@ test('an ended trial disables writes to the institution, and offline all but sig
   );
   await act(() => result.current.send(ADA));
   expect(screen.getByText('Trial ended — contact us')).toBeOnTheScreen();
-  expect(result.current).toMatchObject({ disabledReason: 'Trial ended — contact us', ownAccount: undefined });
+  expect(result.current).toMatchObject({
+    disabledReason: 'Trial ended — contact us',
+    ownAccount: undefined,
+  });
 
   act(() => setOffline(true));
-  expect(result.current).toMatchObject({ ownAccount: 'This needs a connection.', signIn: undefined });
+  expect(result.current).toMatchObject({
+    ownAccount: 'This needs a connection.',
+    signIn: undefined,
+  });
 });
 
 test('a form shows each refusal, keeps what was typed, and sends only valid input', async () => {

@@ -1,7 +1,7 @@
 import type { Answer, EndpointName } from '@kursiva/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, Row, Text } from '@/components';
+import { Chip, Row, Text, type ButtonProps } from '@/components';
 import { space } from '@/constants/theme';
 import type { Draft } from './checkDraft';
 import { FormText } from './fields';
@@ -19,6 +19,7 @@ interface ReasonSheetProps<Name extends EndpointName> {
   /** Common reasons, each filled in by one tap. */
   suggestions?: string[];
   submitLabel: string;
+  submitVariant?: ButtonProps['variant'];
   onDone?: (answer: Answer<Name>) => unknown;
   /** Also called after `onDone`. */
   onClose: () => void;
@@ -32,6 +33,7 @@ export function ReasonSheet<Name extends EndpointName>({
   message,
   suggestions,
   submitLabel,
+  submitVariant = 'destructive',
   onDone,
   children,
   ...sheet
@@ -46,7 +48,7 @@ export function ReasonSheet<Name extends EndpointName>({
     },
   });
   return (
-    <FormSheet form={form} submit={{ label: submitLabel, variant: 'destructive' }} {...sheet}>
+    <FormSheet form={form} submit={{ label: submitLabel, variant: submitVariant }} {...sheet}>
       {message ? <Text tone="secondary">{message}</Text> : null}
       {children}
       <FormText form={form} name="reason" label={t('common.reason')} multiline />
