@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Row, useIsWide } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
-import { colors, radius, sizes, space, tones, type Tone } from '@/constants/theme';
+import { colors, radius, shadows, sizes, space, tones, type Tone } from '@/constants/theme';
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -13,6 +13,8 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   selected?: boolean;
   /** One of several choices that can be on together. */
   multiple?: boolean;
+  /** Floats over other content. */
+  raised?: boolean;
   tone?: Tone;
   icon?: IconName;
   iconAfter?: IconName;
@@ -22,6 +24,7 @@ export function Chip({
   label,
   selected,
   multiple,
+  raised,
   tone,
   icon,
   iconAfter,
@@ -43,6 +46,7 @@ export function Chip({
         style={[
           styles.chip,
           tone && { backgroundColor: tones[tone].tint },
+          raised && styles.raised,
           selected && styles.selected,
         ]}
       >
@@ -90,6 +94,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  raised: { backgroundColor: colors.page, boxShadow: shadows.floating },
   selected: { borderColor: colors.ink, backgroundColor: colors.ink },
   row: {
     flexGrow: 0,

@@ -1,4 +1,5 @@
 import type { Clash } from '@kursiva/core/contract/lessonRecords';
+import { groupBy, type NonEmpty } from '@kursiva/core/rules/groupBy';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Stack, Text } from '@/components';
@@ -9,16 +10,9 @@ const SHOWN_AT_FIRST = 3;
 const KINDS = ['teacher', 'room', 'student'] as const;
 
 /** One lesson that is in the way can hold the teacher, the room and many students at once. */
-function byLessonInTheWay(clashes: readonly Clash[]) {
-  const lessons = new Map<string, [Clash, ...Clash[]]>();
-  for (const clash of clashes) {
-    const key = `${clash.lessonId} ${clash.start} ${clash.durationMin}`;
-    const others = lessons.get(key);
-    if (others) others.push(clash);
-    else lessons.set(key, [clash]);
-  }
-  return [...lessons];
-}
+const byLessonInTheWay = (clashes: readonly Clash[]) => [
+  ...groupBy(clashes, ({ lessonId, start, durationMin }) => `${lessonId} ${start} ${durationMin}`),
+];
 
 interface ClashListProps {
   clashes: readonly Clash[];
@@ -54,7 +48,7 @@ export function ClashList({ clashes, title, children }: ClashListProps) {
   );
 }
 
-function LessonInTheWay({ busy }: { busy: [Clash, ...Clash[]] }) {
+function LessonInTheWay({ busy }: { busy: NonEmpty<Clash> }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useNow();

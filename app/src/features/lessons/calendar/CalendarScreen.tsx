@@ -86,12 +86,14 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>) {
   return (
     <Screen
       title={t('calendar.title')}
-      subtitle={format.dateRange(monday, plusDays(monday, 6))}
+      subtitle={[format.dateRange(monday, plusDays(monday, 6)), isWide && filters.teacher?.name]
+        .filter(Boolean)
+        .join(' · ')}
       actions={<CalendarActions {...controls} />}
       scroll={false}
       fullWidth
     >
-      <FilterChips filters={filters} onChange={show} />
+      <FilterChips {...controls} />
       {!(isWide && showsWeek) && (
         <WeekTiles days={days} chosen={date} onChoose={(chosen) => show({ date: chosen })} />
       )}

@@ -20,6 +20,7 @@ export function CancelledLessons({ columns }: { columns: Column[] }) {
   return (
     <>
       <Chip
+        raised
         tone="danger"
         icon="close-circle-outline"
         label={t('calendar.cancelled', { lessons: lessons.length })}
@@ -32,7 +33,7 @@ export function CancelledLessons({ columns }: { columns: Column[] }) {
             leading={
               <TimeBox time={timeOf(lesson.start)} caption={format.dayMonth(lesson.start)} />
             }
-            title={lesson.title}
+            title={lesson.title || t('lessonRow.deletedStudent')}
             subtitle={[lesson.teacherName, lesson.cancelReason].filter(Boolean).join(' · ')}
             onPress={() => {
               setIsOpen(false);

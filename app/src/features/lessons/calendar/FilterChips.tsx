@@ -1,20 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, useIsWide } from '@/components';
-import { NO_ROOM, type CalendarView, type Filters } from './useTimetable';
-
-interface FilterChipsProps {
-  filters: Filters;
-  onChange: (view: CalendarView) => void;
-}
+import { Chip, ChipRow, Row, Stack, useIsWide } from '@/components';
+import { space } from '@/constants/theme';
+import type { CalendarControls } from './CalendarActions';
+import { NO_ROOM, type CalendarView } from './useTimetable';
 
 /** A desk has room for every teacher; a phone shows only the filters that are on. */
 export function FilterChips({
+  date,
   filters: { teachers = [], teacher, room },
   onChange,
-}: FilterChipsProps) {
+}: CalendarControls) {
   const { t } = useTranslation();
-  const listsTeachers = useIsWide() && teachers.length > 0;
-  if (!listsTeachers && !teacher && !room) return null;
+  const navigation = useNavigation();
+  const isWide = useIsWide();
 
   const removable = (name: string, without: CalendarView) => (
     <Chip
@@ -25,19 +24,42 @@ export function FilterChips({
       onPress={() => onChange(without)}
     />
   );
+  const away = teacher && (
+    <Chip
+      icon="swap-horizontal"
+      label={t('calendar.teacherAway')}
+      onPress={() => navigation.navigate('TeacherAway', { teacherId: teacher.id, date })}
+    />
+  );
+
+  if (isWide && teachers.length > 0) {
+    return (
+      <Row gap={space.section} align="flex-start">
+        <Stack grow>
+          <ChipRow>
+            {room && removable(room, NO_ROOM)}
+            {[{ id: undefined, name: t('calendar.allTeachers') }, ...teachers].map(
+              ({ id, name }) => (
+                <Chip
+                  key={id ?? ''}
+                  label={name}
+                  selected={id === teacher?.id}
+                  onPress={() => onChange({ teacherId: id })}
+                />
+              ),
+            )}
+          </ChipRow>
+        </Stack>
+        {away && <ChipRow>{away}</ChipRow>}
+      </Row>
+    );
+  }
+  if (!teacher && !room) return null;
   return (
     <ChipRow>
+      {teacher && removable(teacher.name, { teacherId: undefined })}
       {room && removable(room, NO_ROOM)}
-      {listsTeachers
-        ? [{ id: undefined, name: t('calendar.allTeachers') }, ...teachers].map(({ id, name }) => (
-            <Chip
-              key={id ?? ''}
-              label={name}
-              selected={id === teacher?.id}
-              onPress={() => onChange({ teacherId: id })}
-            />
-          ))
-        : teacher && removable(teacher.name, { teacherId: undefined })}
+      {away}
     </ChipRow>
   );
 }

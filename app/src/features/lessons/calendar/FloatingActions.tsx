@@ -1,5 +1,4 @@
 import { isStaff } from '@kursiva/core/contract/endpoint';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, Icon, Row, Touchable, useIsWide } from '@/components';
@@ -13,13 +12,11 @@ import type { Column } from './timetable';
 /** What floats over the foot of the grid, within reach of a thumb. */
 export function FloatingActions({
   date,
-  filters: { teacher },
   columns,
   onChange,
   onPlan,
 }: CalendarControls & { columns: Column[] }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isWide = useIsWide();
   const { today } = useNow();
   const { role } = useMembership();
@@ -28,19 +25,13 @@ export function FloatingActions({
       <Row grow wrap style={[styles.chips, styles.letThrough]}>
         {!isWide && date !== today && (
           <Chip
+            raised
             icon="today-outline"
             label={t('common.today')}
             onPress={() => onChange({ date: undefined })}
           />
         )}
         <CancelledLessons columns={columns} />
-        {teacher && (
-          <Chip
-            icon="swap-horizontal"
-            label={t('calendar.teacherAway')}
-            onPress={() => navigation.navigate('TeacherAway', { teacherId: teacher.id })}
-          />
-        )}
       </Row>
       {isStaff(role) && !isWide && (
         <Touchable aria-label={t('calendar.plan')} onPress={onPlan} style={styles.plan}>

@@ -71,9 +71,13 @@ function MeasuredGrid({
   const headerHeight = sizes.target * textScale;
   const nowMinute = columns.some(({ date }) => date === today) ? minutesOf(timeOf(now)) : undefined;
 
-  const { position, minute, isLesson } = focusIn(columns, focus, nowMinute);
+  const { position, minute, isLesson } = focusIn(
+    columns,
+    focus,
+    focus.date === today ? nowMinute : undefined,
+  );
   const target = {
-    key: `${focus.key} ${hours.from} ${isLesson}`,
+    key: `${focus.key} ${isLesson} ${hours.from} ${scale.hourHeight}`,
     x: within(
       (position - Math.floor((room / columnWidth - 1) / 2)) * columnWidth,
       size.width - room,

@@ -10,18 +10,19 @@ import type { Block } from './timetable';
 
 const LOOKS = {
   done: { tone: 'neutral', icon: 'checkmark' },
-  unmarked: { tone: 'danger', icon: 'alert-circle-outline' },
   makeup: { tone: 'warning', icon: 'repeat' },
   group: { tone: 'info', icon: 'people' },
   private: { tone: 'accent', icon: undefined },
 } as const;
 
+/** A lesson that has ended without marks keeps its colour, and says so in red. */
+const UNMARKED = { tone: 'danger', icon: 'alert-circle' } as const;
+
 /** From these lengths a block has room for a second and a third line. */
 const MINUTES_FOR = { detail: 30, time: 45, longTitle: 75 };
 
-function kindOf(lesson: Lesson, hasEnded: boolean) {
+function kindOf(lesson: Lesson) {
   if (lesson.status === 'done') return 'done';
-  if (hasEnded && lesson.roster.length > 0) return 'unmarked';
   if (lesson.makeupOfId) return 'makeup';
   return lesson.groupId ? 'group' : 'private';
 }
@@ -41,17 +42,20 @@ export function LessonBlock({ block, scale, hasEnded, namesTeacher }: LessonBloc
   const { lesson } = block;
   const minutes = block.to - block.from;
   const { top, height } = placeOf(scale, block);
-  const kind = kindOf(lesson, hasEnded);
-  const { tone, icon } = LOOKS[kind];
+  const kind = kindOf(lesson);
+  const isUnmarked = kind !== 'done' && hasEnded && lesson.roster.length > 0;
+  const paint = tones[LOOKS[kind].tone];
+  const { tone, icon } = isUnmarked ? UNMARKED : LOOKS[kind];
 
-  const title = lesson.title;
+  const title = lesson.title || t('lessonRow.deletedStudent');
   const time = format.timeRange(lesson.start, lesson.durationMin);
   const seats = lesson.groupCapacity && `${lesson.roster.length}/${lesson.groupCapacity}`;
-  const note = lesson.makeupOfId ? t('calendar.makeup') : seats;
+  const note = lesson.makeupOfId ? t('lessonRow.makeup') : seats;
   const detail = [note, namesTeacher ? lesson.teacherName : lesson.room]
     .filter(Boolean)
     .join(' · ');
-  const state = (kind === 'done' || kind === 'unmarked') && t(`calendar.${kind}`);
+  const warning = isUnmarked && t('calendar.unmarked');
+  const state = kind === 'done' ? t('lessonRow.done') : warning;
   const spoken = [
     title,
     `${format.weekday(lesson.start)} ${time}`,
@@ -73,8 +77,8 @@ export function LessonBlock({ block, scale, hasEnded, namesTeacher }: LessonBloc
         {
           top: top + 1.5,
           height: Math.max(height - 2, 4),
-          borderLeftColor: tones[tone].text,
-          backgroundColor: kind === 'done' ? colors.card : tones[tone].tint,
+          borderLeftColor: paint.text,
+          backgroundColor: kind === 'done' ? colors.card : paint.tint,
         },
       ]}
     >
@@ -92,11 +96,11 @@ export function LessonBlock({ block, scale, hasEnded, namesTeacher }: LessonBloc
         <Row gap={3}>
           {mark}
           <Text variant="caption" tone={tone} numberOfLines={1}>
-            {detail || time}
+            {warning || detail || time}
           </Text>
         </Row>
       )}
-      {minutes >= MINUTES_FOR.time && detail !== '' && (
+      {minutes >= MINUTES_FOR.time && (isUnmarked || detail !== '') && (
         <Text variant="caption" tone="secondary" numberOfLines={1}>
           {time}
         </Text>

@@ -143,20 +143,20 @@ export function tracesIn({ live, cancelled }: Column): Block[] {
   );
 }
 
-/** Where the grid opens: at the lesson just saved, else at the present, else at the first lesson. */
+/** Where the grid opens: at the lesson just saved, else at the present, else at the day's first. */
 export function focusIn(
   columns: Column[],
   wanted: { date: LocalDate; lessonId?: string },
   nowMinute?: number,
 ) {
-  const blocks = columns.flatMap(({ live }, position) =>
-    live.map(({ lesson, from }) => ({ id: lesson.id, from, position })),
-  );
-  const saved = blocks.find(({ id }) => id === wanted.lessonId);
-  const earliest = blocks.length > 0 ? Math.min(...blocks.map(({ from }) => from)) : 0;
+  const blocks = columns
+    .flatMap(({ date, live }, position) => live.map((block) => ({ ...block, date, position })))
+    .sort((a, b) => a.from - b.from);
+  const onTheDay = blocks.filter(({ date }) => date === wanted.date);
+  const saved = onTheDay.find(({ lesson }) => lesson.id === wanted.lessonId);
   return {
     isLesson: saved !== undefined,
     position: saved?.position ?? columns.findIndex(({ date }) => date === wanted.date),
-    minute: saved?.from ?? nowMinute ?? earliest,
+    minute: saved?.from ?? nowMinute ?? (onTheDay[0] ?? blocks[0])?.from ?? 0,
   };
 }

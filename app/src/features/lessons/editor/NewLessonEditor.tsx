@@ -1,6 +1,6 @@
 import { localDate, localDateTime } from '@kursiva/core/contract/fields';
 import { DEFAULT_HOURS } from '@kursiva/core/contract/institution';
-import { dateOf } from '@kursiva/core/rules/dates';
+import { dateOf, mondayOf, plusDays } from '@kursiva/core/rules/dates';
 import { plusWeeks } from '@kursiva/core/rules/recurrence';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -63,6 +63,8 @@ export function NewLessonEditor({ prefill }: { prefill: Prefill }) {
   const { form, values } = editor;
   const { plans, loading: loadingPlans } = usePlanChoices(values);
   const first = dateOf(values.start);
+  // Counting whole weeks keeps the number of lessons when the weekday changes.
+  const firstSunday = plusDays(mondayOf(first), 6);
   const missingPlan = plans.length > 0 && !values.planId ? t('lessonEditor.choosePlan') : undefined;
 
   return (
@@ -110,7 +112,7 @@ export function NewLessonEditor({ prefill }: { prefill: Prefill }) {
           { label: t('lessonEditor.once'), date: null },
           ...USUAL_WEEKS.map((weeks) => ({
             label: t('lessonEditor.weeks', { weeks }),
-            date: plusWeeks(first, weeks - 1),
+            date: plusWeeks(firstSunday, weeks - 1),
           })),
         ]}
       />

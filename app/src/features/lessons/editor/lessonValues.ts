@@ -98,9 +98,10 @@ export function usualStart(
   date?: LocalDate,
 ): LocalDateTime {
   const today = dateOf(now);
+  if (date && date !== today) return at(date, opensAt);
   const nextHour = (Math.floor(minutesOf(timeOf(now)) / 60) + 1) * 60;
-  if ((date ?? today) === today && nextHour < minutesOf(closesAt)) {
+  if (nextHour < minutesOf(closesAt)) {
     return at(today, timeAt(Math.max(nextHour, minutesOf(opensAt))));
   }
-  return at(date ?? plusDays(today, 1), opensAt);
+  return at(plusDays(today, 1), opensAt);
 }
