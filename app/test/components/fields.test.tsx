@@ -10,10 +10,10 @@ test.each(['ipek', 'ISIK', ' ışık '])('a select finds İpek Işık by "%s"', 
   const onChange = jest.fn();
   render(<SelectField label="Student" options={students} value={null} onChange={onChange} />);
   openList();
-  fireEvent.changeText(screen.getByRole('searchbox'), typed);
+  fireEvent.changeText(screen.getByLabelText('Search'), typed);
   fireEvent.press(screen.getByRole('radio'));
   expect(onChange.mock.calls).toEqual([[0]]);
-  expect(screen.queryByRole('searchbox')).toBeNull();
+  expect(screen.queryByLabelText('Search')).toBeNull();
 });
 
 test('the back button closes a select without choosing, and ends its search', () => {
@@ -28,11 +28,11 @@ test('the back button closes a select without choosing, and ends its search', ()
     />,
   );
   openList();
-  fireEvent.changeText(screen.getByRole('searchbox'), 'zz');
+  fireEvent.changeText(screen.getByLabelText('Search'), 'zz');
   expect(screen.getAllByRole('radio')).toHaveLength(students.length);
 
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
-  expect(screen.queryByRole('searchbox')).toBeNull();
+  expect(screen.queryByLabelText('Search')).toBeNull();
   expect(onSearch.mock.calls).toEqual([['zz'], ['']]);
   expect(onChange).not.toHaveBeenCalled();
 });

@@ -33,7 +33,7 @@ export function CancelledLessons({ columns }: { columns: Column[] }) {
             leading={
               <TimeBox time={timeOf(lesson.start)} caption={format.dayMonth(lesson.start)} />
             }
-            title={lesson.title || t('lessonRow.deletedStudent')}
+            title={format.studentName(lesson.title)}
             subtitle={[lesson.teacherName, lesson.cancelReason].filter(Boolean).join(' · ')}
             onPress={() => {
               setIsOpen(false);

@@ -7,7 +7,6 @@ import { NO_ROOM, type CalendarView } from './useTimetable';
 
 /** A desk has room for every teacher; a phone shows only the filters that are on. */
 export function FilterChips({
-  date,
   filters: { teachers = [], teacher, room },
   onChange,
 }: CalendarControls) {
@@ -28,7 +27,7 @@ export function FilterChips({
     <Chip
       icon="swap-horizontal"
       label={t('calendar.teacherAway')}
-      onPress={() => navigation.navigate('TeacherAway', { teacherId: teacher.id, date })}
+      onPress={() => navigation.navigate('TeacherAway', { teacherId: teacher.id })}
     />
   );
 

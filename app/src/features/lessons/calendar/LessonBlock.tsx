@@ -47,7 +47,7 @@ export function LessonBlock({ block, scale, hasEnded, namesTeacher }: LessonBloc
   const paint = tones[LOOKS[kind].tone];
   const { tone, icon } = isUnmarked ? UNMARKED : LOOKS[kind];
 
-  const title = lesson.title || t('lessonRow.deletedStudent');
+  const title = format.studentName(lesson.title);
   const time = format.timeRange(lesson.start, lesson.durationMin);
   const seats = lesson.groupCapacity && `${lesson.roster.length}/${lesson.groupCapacity}`;
   const note = lesson.makeupOfId ? t('lessonRow.makeup') : seats;

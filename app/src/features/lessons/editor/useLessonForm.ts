@@ -1,6 +1,6 @@
 import type { Lesson } from '@kursiva/core/contract/lessonRecords';
 import { dateOf } from '@kursiva/core/rules/dates';
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components';
@@ -22,11 +22,9 @@ function useReturn() {
   return (saved: Lesson | undefined) => {
     const tabs = navigation.getState()?.routes.at(-2)?.state;
     const beneath = tabs?.routes[tabs.index ?? 0];
-    if (saved && beneath?.name === 'Calendar') {
-      const turn = CommonActions.setParams({ date: dateOf(saved.start), lessonId: saved.id });
-      navigation.dispatch({ ...turn, source: beneath.key, target: tabs?.key });
-    }
-    navigation.goBack();
+    if (!saved || beneath?.name !== 'Calendar') return navigation.goBack();
+    const params = { ...beneath.params, date: dateOf(saved.start), lessonId: saved.id };
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Calendar', params }));
   };
 }
 
