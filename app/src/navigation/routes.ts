@@ -65,7 +65,7 @@ export type Routes = {
   ClosedDays: undefined;
   ClosedDayEditor: undefined;
   Holidays: undefined;
-  TeacherAway: { teacherId: string; handover?: boolean };
+  TeacherAway: { teacherId: string; date?: LocalDate; handover?: boolean };
 
   Collections: { status?: string } | undefined;
   FamilyPayments: { studentId?: string } | undefined;

@@ -67,7 +67,7 @@ function MemberRow({ groupId, member, onLeave }: MemberRowProps) {
             leading={<Avatar name={name} />}
             title={name}
             subtitle={inScope ? terms : t('groups.otherBranch')}
-            trailing={inScope && !plan && <Tag tone="warning" label={t('groups.noPlan')} />}
+            trailing={<>{inScope && !plan && <Tag tone="warning" label={t('groups.noPlan')} />}</>}
             onPress={inScope ? open : undefined}
           />
         </Stack>

@@ -39,7 +39,7 @@ function ScheduleRow({ entry, usualTeacher }: { entry: GroupScheduleEntry; usual
   const { start, lessons, teacherName } = entry;
   const isWeekly = lessons > 1;
   const facts = [
-    isWeekly && format.dateRange(start, entry.lastStart),
+    isWeekly && `${format.shortDate(start, today)} – ${format.shortDate(entry.lastStart, today)}`,
     t('common.lessons', { count: lessons }),
     entry.room,
     teacherName !== usualTeacher && teacherName,

@@ -1,6 +1,6 @@
 export const en = {
   title: 'Groups',
-  subtitle: 'Seats, members and schedules',
+  subtitle: 'Seats and schedules',
   empty: 'Add your first group',
   emptyDetail: 'A group has a teacher, a number of seats and a schedule of its own.',
   add: 'Add a group',
@@ -71,7 +71,7 @@ export const en = {
 
 export const tr: typeof en = {
   title: 'Gruplar',
-  subtitle: 'Kontenjan, öğrenciler ve program',
+  subtitle: 'Kontenjan ve program',
   empty: 'İlk grubunuzu ekleyin',
   emptyDetail: 'Her grubun bir öğretmeni, kontenjanı ve kendi ders programı olur.',
   add: 'Grup ekle',

@@ -1,6 +1,6 @@
 import type { ClosedDay } from '@kursiva/core/contract/closedDays';
 import type { LocalDate } from '@kursiva/core/rules/dates';
-import { and, eq, gte, isNull, lte, or } from 'drizzle-orm';
+import { and, eq, gte, isNull, lte, or, sql } from 'drizzle-orm';
 import type { InstitutionContext } from '../../../context';
 import { closedDays } from '../../../db/tables/closedDays';
 
@@ -39,5 +39,5 @@ export async function loadClosedDays(
     .select(closedDayColumns)
     .from(closedDays)
     .where(closedDaysMatching(context, filter))
-    .orderBy(closedDays.firstDay);
+    .orderBy(closedDays.firstDay, sql`${closedDays.fromTime} nulls first`, closedDays.lastDay);
 }

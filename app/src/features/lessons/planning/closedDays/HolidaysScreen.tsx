@@ -1,4 +1,4 @@
-import type { ClosedPeriod } from '@kursiva/core/rules/closedDays';
+import { closedDayAt, type ClosedPeriod } from '@kursiva/core/rules/closedDays';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/api/useRead';
@@ -45,6 +45,15 @@ export function HolidaysScreen() {
   const { preview, form, submit } = useClosing(null, ticked);
   const nothingToClose = t(`planning.holidays.${open.length > 0 ? 'noneChosen' : 'allClosed'}`);
 
+  function describe(holiday: ClosedPeriod) {
+    const count = preview.data?.lessons.filter(({ start, durationMin }) =>
+      closedDayAt([holiday], start, durationMin),
+    ).length;
+    return count
+      ? `${periodText(holiday)} · ${t('common.lessons', { count })}`
+      : periodText(holiday);
+  }
+
   return (
     <FormScreen
       form={form}
@@ -75,7 +84,7 @@ export function HolidaysScreen() {
                   <Stack grow>
                     <CheckRow
                       label={name}
-                      hint={periodText(holiday)}
+                      hint={describe(holiday)}
                       value={holiday.isTicked}
                       onChange={(isTicked) => edit(id, { isTicked })}
                     />

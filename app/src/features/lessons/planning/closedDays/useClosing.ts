@@ -14,6 +14,7 @@ export function useClosing(branchId: string | null, days: (ClosedPeriod & { name
     validInput('previewClosedDays', { branchId, days }),
     {
       debounceMs: 200,
+      keepPrevious: true,
     },
   );
   const lessonIds = preview.data?.lessons.map(({ id }) => id) ?? [];
@@ -38,7 +39,7 @@ export function useClosing(branchId: string | null, days: (ClosedPeriod & { name
   const count = lessonIds.length;
   const submit = {
     label: count > 0 ? t('planning.closed.confirm', { count }) : t('planning.closed.add'),
-    disabled: !preview.data || preview.refreshing,
+    disabled: !preview.data || preview.loading || preview.refreshing,
   };
   return { preview, form, submit };
 }

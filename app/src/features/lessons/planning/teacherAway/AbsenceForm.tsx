@@ -1,6 +1,7 @@
 import type { Teacher } from '@kursiva/core/contract/institution';
 import type { ClosedPeriod } from '@kursiva/core/rules/closedDays';
 import { choicesOf, NO_PICKS, POOL, standingPicks } from '@kursiva/core/rules/cover';
+import type { LocalDate } from '@kursiva/core/rules/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,18 +9,16 @@ import { skip, useRead } from '@/api/useRead';
 import { Notice, Skeleton, toast } from '@/components';
 import { Loaded } from '@/components/data';
 import { FormScreen, FormText, useEndpointForm, useField, validInput } from '@/components/form';
-import { useNow } from '@/store/clock';
 import { PeriodFields } from '../PeriodFields';
 import { CoverList } from './CoverList';
 import { RecordedAbsences } from './RecordedAbsences';
 import { NOTHING_TO_COVER, useCoverConfirmation } from './useCoverConfirmation';
 
 /** A lesson for which no substitute is picked goes to the pool. */
-export function AbsenceForm({ teacher }: { teacher: Teacher }) {
+export function AbsenceForm({ teacher, date }: { teacher: Teacher; date: LocalDate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { today } = useNow();
-  const [period, setPeriod] = useState<ClosedPeriod>({ firstDay: today, lastDay: today });
+  const [period, setPeriod] = useState<ClosedPeriod>({ firstDay: date, lastDay: date });
   const days = { id: teacher.id, from: period.firstDay, to: period.lastDay };
   const input = validInput('previewAbsence', days);
   const read = useRead('previewAbsence', input, { debounceMs: 200, persist: false });

@@ -54,7 +54,7 @@ function SeriesCard({ lessons, ...cover }: CoverProps & { lessons: NonEmpty<Cove
   const last = later.at(-1);
 
   return (
-    <Card>
+    <Card aria-label={first.title}>
       <AffectedLessonRow
         lesson={first}
         caption={format.weekdayShort(first.start)}
