@@ -11,6 +11,8 @@ import { OverlayProvider, ScreenBannersContext } from '@/components';
 import { StatusBanners } from '@/components/data';
 import { fontAssets } from '@/constants/fontAssets';
 import type { Notifier } from '@/features/messages/notifier';
+import { MarkBanners } from '@/features/lessons/attendance/MarkBanners';
+import { keepSendingMarks } from '@/features/lessons/attendance/sendMarks';
 import { useNotifier } from '@/features/messages/useNotifier';
 import { deviceLanguage, i18n } from '@/i18n';
 import { Navigation } from '@/navigation/Navigation';
@@ -19,10 +21,18 @@ import { usePreferences } from '@/store/preferences';
 
 void SplashScreen.preventAutoHideAsync();
 
+const BANNERS = (
+  <>
+    <StatusBanners />
+    <MarkBanners />
+  </>
+);
+
 function useRestoredStores(): boolean {
   const [restored, setRestored] = useState(false);
   useEffect(() => void restoreStores().then(() => setRestored(true)), []);
   useEffect(() => (restored ? keepInStep() : undefined), [restored]);
+  useEffect(() => (restored ? keepSendingMarks() : undefined), [restored]);
   return restored;
 }
 
@@ -48,7 +58,7 @@ export function App({ notifier }: { notifier?: Notifier }) {
         <StatusBar style="dark" />
         <Navigation onReady={SplashScreen.hide}>
           <OverlayProvider>
-            <ScreenBannersContext value={<StatusBanners />}>
+            <ScreenBannersContext value={BANNERS}>
               <RootStack />
             </ScreenBannersContext>
           </OverlayProvider>

@@ -19,6 +19,9 @@ export { CalendarScreen as Calendar } from '@/features/lessons/calendar/Calendar
 export { LessonEditorScreen as LessonEditor } from '@/features/lessons/editor/LessonEditorScreen';
 
 // Lessons and make-ups
+export { LessonDetailScreen as LessonDetail } from '@/features/lessons/detail/LessonDetailScreen';
+export { MakeupPoolScreen as MakeupPool } from '@/features/lessons/makeups/MakeupPoolScreen';
+export { UnmarkedLessonsScreen as UnmarkedLessons } from '@/features/lessons/UnmarkedLessonsScreen';
 
 // Groups and planning
 export { GroupDetailScreen as GroupDetail } from '@/features/groups/GroupDetailScreen';

@@ -6,8 +6,11 @@ import { ListRow, Tag, TimeBox } from '@/components';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 import { useMembership } from '@/store/session';
+import { useWaitingMarks } from './attendance/useWaitingMarks';
 
 export const LESSON_TONES = {
+  scheduled: 'accent',
+  waiting: 'warning',
   done: 'success',
   cancelled: 'neutral',
   makeup: 'warning',
@@ -32,13 +35,14 @@ function stateOf({ status, roster, makeupOfId }: Lesson, studentId?: string) {
   return makeupOfId ? 'makeup' : undefined;
 }
 
-export function LessonRow({ lesson, studentId, dated }: LessonRowProps) {
+export function LessonRow({ lesson: stored, studentId, dated }: LessonRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { today } = useNow();
   const { role } = useMembership();
-  const state = stateOf(lesson, studentId);
+  const { lesson, waitingStudentIds } = useWaitingMarks(stored);
+  const state = waitingStudentIds.length > 0 ? 'waiting' : stateOf(lesson, studentId);
   const seesWholeRoster = isStaff(role) || role === 'teacher';
   const facts = [
     studentId && lesson.groupId && lesson.title,

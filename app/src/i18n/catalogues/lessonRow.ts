@@ -1,4 +1,6 @@
 export const en = {
+  scheduled: 'Scheduled',
+  waiting: 'Waiting',
   done: 'Done',
   cancelled: 'Cancelled',
   makeup: 'Make-up',
@@ -15,6 +17,8 @@ export const en = {
 };
 
 export const tr: typeof en = {
+  scheduled: 'Planlandı',
+  waiting: 'Gönderilecek',
   done: 'Yapıldı',
   cancelled: 'İptal edildi',
   makeup: 'Telafi',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { refreshAccount } from '@/api/client';
 import { useWrite } from '@/api/useWrite';
 import { Button, confirm, Notice, toast } from '@/components';
+import { forgetOwnMarks } from '@/features/lessons/attendance/markQueue';
 import { endSession, setAccount, useAccount } from '@/store/session';
 
 function DeletionRequest() {
@@ -52,6 +53,7 @@ export function DeleteAccount() {
     if (!answer) return;
     if (answer.outcome === 'requested') return refreshAccount();
     toast(t('access.deletion.done'));
+    forgetOwnMarks('waiting', 'refused');
     await endSession();
   }
 

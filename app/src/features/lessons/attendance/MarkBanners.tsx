@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components';
+import { countMarks, useMarksHeldUp, useOwnMarks } from './markQueue';
+import { RefusedMarksSheet } from './RefusedMarksSheet';
+
+/** On every screen, since marks are sent long after their lesson was closed. */
+export function MarkBanners() {
+  const { t } = useTranslation();
+  const heldUp = useMarksHeldUp();
+  const waiting = countMarks(useOwnMarks('waiting'));
+  const refused = useOwnMarks('refused');
+  const [explaining, setExplaining] = useState(false);
+  return (
+    <>
+      {heldUp && waiting > 0 && (
+        <Notice
+          tone="info"
+          icon="cloud-upload-outline"
+          title={t('lessons.queue.waiting', { count: waiting })}
+        />
+      )}
+      {refused.length > 0 && (
+        <Notice
+          tone="danger"
+          title={t('lessons.queue.refused', { count: countMarks(refused) })}
+          onPress={() => setExplaining(true)}
+        />
+      )}
+      {explaining && <RefusedMarksSheet refused={refused} onClose={() => setExplaining(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { isStaff } from '@kursiva/core/contract/endpoint';
+import type { MakeupStatus } from '@kursiva/core/contract/lessonRecords';
+import type { PoolEntry } from '@kursiva/core/contract/makeups';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePagedRead } from '@/api/usePagedRead';
+import { skip, useRead } from '@/api/useRead';
+import { Chip, Row, Screen, SearchField, type EmptyStateProps } from '@/components';
+import { PagedList } from '@/components/data';
+import { BranchFilter } from '@/features/institution/BranchFilter';
+import { useBranchId } from '@/features/institution/useBranches';
+import type { ScreenProps } from '@/navigation/routes';
+import { useShowsBack } from '@/navigation/useShowsBack';
+import { useMembership } from '@/store/session';
+import { EntrySheet } from './EntrySheet';
+import { FamilyMakeups } from './FamilyMakeups';
+import { PoolCard } from './PoolCard';
+import { ProposalSheet } from './ProposalSheet';
+import { StatusChips } from './StatusChips';
+
+export function MakeupPoolScreen(props: ScreenProps<'MakeupPool'>) {
+  const { role } = useMembership();
+  return isStaff(role) || role === 'teacher' ? <Pool {...props} /> : <FamilyMakeups {...props} />;
+}
+
+function Pool({ route, navigation }: ScreenProps<'MakeupPool'>) {
+  const { t } = useTranslation();
+  const manages = isStaff(useMembership().role);
+  const showsBack = useShowsBack();
+  const branchId = useBranchId();
+  const studentId = route.params?.studentId;
+  const student = useRead('getStudent', studentId ? { id: studentId } : skip).data;
+  const [status, setStatus] = useState<MakeupStatus>('open');
+  const [search, setSearch] = useState('');
+  const [opened, setOpened] = useState<PoolEntry>();
+  const [proposing, setProposing] = useState<PoolEntry>();
+  const q = (!studentId && search.trim()) || undefined;
+  const pool = usePagedRead(
+    'listMakeupPool',
+    studentId ? { status, studentId } : { status, q, branchId },
+    { debounceMs: q ? 200 : 0, keepPrevious: true },
+  );
+  const counts = pool.data?.counts;
+
+  const empty: EmptyStateProps = q
+    ? { icon: 'search', text: t('makeups.noMatch') }
+    : {
+        icon: 'repeat',
+        text: t(`makeups.empty.${status}`),
+        detail: status === 'open' ? t('makeups.emptyDetail') : undefined,
+      };
+
+  return (
+    <Screen
+      flush
+      scroll={false}
+      back={showsBack}
+      title={t(manages ? 'makeups.title' : 'makeups.ownTitle')}
+      subtitle={counts ? t('makeups.waiting', { count: counts.open }) : ' '}
+      actions={manages && !studentId && <BranchFilter />}
+    >
+      <PagedList
+        read={pool}
+        keyOf={({ id }) => id}
+        empty={empty}
+        renderItem={(entry) => (
+          <PoolCard
+            entry={entry}
+            onOpen={() => setOpened(entry)}
+            onPropose={() => setProposing(entry)}
+          />
+        )}
+        header={
+          <>
+            {studentId ? (
+              <Row>
+                <Chip
+                  tone="accent"
+                  iconAfter="close"
+                  label={student?.name ?? t('common.student')}
+                  accessibilityHint={t('makeups.showEveryone')}
+                  onPress={() => navigation.setParams({ studentId: undefined })}
+                />
+              </Row>
+            ) : (
+              <SearchField value={search} onChange={setSearch} placeholder={t('makeups.search')} />
+            )}
+            <StatusChips value={status} onChange={setStatus} counts={counts} />
+          </>
+        }
+      />
+      {opened && <EntrySheet entry={opened} onClose={() => setOpened(undefined)} />}
+      {proposing && (
+        <ProposalSheet
+          lesson={proposing.lostLesson}
+          items={proposing.items}
+          onClose={() => setProposing(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
