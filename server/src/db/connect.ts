@@ -41,8 +41,14 @@ export function connect(databaseUrl: string): Database {
     connectionTimeoutMillis: 15_000,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
-    // Compiling a query takes longer than any of ours runs.
-    options: '-c jit=off -c timezone=UTC',
+    keepAliveInitialDelayMillis: 10_000,
+    options: [
+      '-c timezone=UTC',
+      // Compiling a query takes longer than any of ours runs.
+      '-c jit=off',
+      // A server that loses power must not keep an institution's lock.
+      '-c idle_in_transaction_session_timeout=60s',
+    ].join(' '),
   });
   pool.on('error', ignoreBrokenConnection);
   pool.on('connect', (client) => client.on('error', ignoreBrokenConnection));

@@ -1,28 +1,22 @@
 import type { Pool, PoolClient } from 'pg';
 import { queriesOn, type Db } from './connect';
 
+type Work<Result> = (db: Db) => Promise<Result>;
+
 const queriesByClient = new WeakMap<PoolClient, Db>();
 
-const lockNumber = (id: string) => BigInt(`0x${id.replaceAll('-', '').slice(0, 15)}`);
-
-/**
- * Runs `work` in a transaction that holds the advisory lock of an institution or a user. Under READ
- * COMMITTED, everything it reads is then current and stays so. `work` must not call a provider, nor
- * take a second connection from the pool, which those waiting for the lock may have emptied.
- */
-export async function inLockedTransaction<Result>(
+// Drizzle's own transaction never gives a connection back whose BEGIN failed.
+async function inTransaction<Result>(
   pool: Pool,
-  ownerId: string,
-  work: (db: Db) => Promise<Result>,
+  begin: string,
+  work: Work<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
   const db = queriesByClient.get(client) ?? queriesOn(client);
   queriesByClient.set(client, db);
   let isBroken = false;
   try {
-    await client.query(
-      `begin isolation level read committed; select pg_advisory_xact_lock(${lockNumber(ownerId)})`,
-    );
+    await client.query(begin);
     const result = await work(db);
     await client.query('commit');
     return result;
@@ -34,12 +28,30 @@ export async function inLockedTransaction<Result>(
   }
 }
 
-/** Runs a write and takes it back, so that a preview cannot differ from the real thing. */
-export function rehearse<Result>(
+/**
+ * Runs `work` in a transaction that holds the advisory lock of an institution or a user. Under READ
+ * COMMITTED, everything it reads is then current and stays so. `work` must not call a provider, nor
+ * take a second connection from the pool, which those waiting for the lock may have emptied.
+ */
+export function inLockedTransaction<Result>(
   pool: Pool,
   ownerId: string,
-  work: (db: Db) => Promise<Result>,
+  work: Work<Result>,
 ): Promise<Result> {
+  const lock = BigInt(`0x${ownerId.replaceAll('-', '').slice(0, 15)}`);
+  return inTransaction(
+    pool,
+    `begin isolation level read committed; select pg_advisory_xact_lock(${lock})`,
+    work,
+  );
+}
+
+/** For a read of several statements that must all see the same data. */
+export const inSnapshot = <Result>(pool: Pool, work: Work<Result>): Promise<Result> =>
+  inTransaction(pool, 'begin isolation level repeatable read read only', work);
+
+/** Runs a write and takes it back, so that a preview cannot differ from the real thing. */
+export function rehearse<Result>(pool: Pool, ownerId: string, work: Work<Result>): Promise<Result> {
   return inLockedTransaction(pool, ownerId, async (db) => {
     await db.execute('savepoint rehearsal');
     const result = await work(db);

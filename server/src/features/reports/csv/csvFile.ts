@@ -11,6 +11,7 @@ import type { MemberContext } from '../../../context';
 import type { Db } from '../../../db/connect';
 import { found } from '../../../db/queries';
 import { users } from '../../../db/tables/access';
+import { inSnapshot } from '../../../db/transaction';
 import type { FileAnswer } from '../../../http/handler';
 import { WORDS, type Words } from './words';
 
@@ -80,9 +81,7 @@ export async function csvFile(
       createGzip({ level: constants.Z_BEST_SPEED }),
       buffer,
     );
-  const packed = await inTurn(() =>
-    context.db.transaction(pack, { isolationLevel: 'repeatable read', accessMode: 'read only' }),
-  );
+  const packed = await inTurn(() => inSnapshot(context.services.db.$client, pack));
   return {
     name: `kursiva-${words.fileNames[kind]}-${from ? `${from}_${to}` : context.today}.csv`,
     type: 'text/csv; charset=utf-8',
