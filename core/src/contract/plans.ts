@@ -54,6 +54,11 @@ const planTerms = z
     /** A lower first month, for a late joiner. */
     firstMonthKurus: amountKurus.nullish(),
     label: clearable(name),
+    /**
+     * About a live plan for the same kind of lesson: it `ends` today, or `keeps_lessons` that are
+     * planned and have no plan chosen. Left out, those have two plans that fit, and so none.
+     */
+    otherPlan: z.enum(['keeps_lessons', 'ends']).optional(),
   })
   .superRefine((terms, context) => {
     const refuseIf = (isWrong: unknown, field: string, message: string) => {

@@ -218,6 +218,21 @@ describe('which plan a lesson uses', () => {
     expect(await desk.unpriced()).toEqual([undecided.id]);
   });
 
+  test.each([
+    ['keeps_lessons', 85_000],
+    ['ends', 60_000],
+  ] as const)(
+    'when a second plan is made and the first %s, a planned lesson costs %i',
+    async (otherPlan, amountKurus) => {
+      await desk.plan();
+      const planned = await desk.book('2027-01-05T10:00');
+      await desk.plan({ amountKurus: 60_000, otherPlan });
+      await desk.mark(planned, 'present');
+
+      expect(await desk.charges()).toMatchObject([{ amountKurus }]);
+    },
+  );
+
   test('a group lesson uses the group’s plan, once everyone is marked', async () => {
     const other = await desk.school.addStudent('Ada Yılmaz');
     const { id: groupId } = await desk.group([desk.studentId, other.id]);

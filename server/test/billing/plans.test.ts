@@ -160,6 +160,13 @@ describe('monthly', () => {
     expect(await monthsCharged()).toEqual(['2027-01', '2027-02', '2027-03', '2027-05']);
   });
 
+  test('a plan that replaces the group’s other one starts with the month after it', async () => {
+    await desk.plan(terms());
+    await desk.plan({ ...terms(), amountKurus: 150_000, otherPlan: 'ends' });
+    await sweepAt('2027-02-01T09:00:00+03:00');
+    expect(await desk.ledger()).toEqual(['2027-01-31 200000 overdue', '2027-02-28 150000 pending']);
+  });
+
   test('a plan removed as a mistake frees its month for the right one', async () => {
     const { id } = await desk.plan({ ...terms(), amountKurus: 2_000_000 });
     await desk.owner.call('removePlan', { id });

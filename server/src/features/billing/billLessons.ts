@@ -5,7 +5,7 @@ import { isAnyOf } from '../../db/queries';
 import { placePlans, plans } from '../../db/tables/billing';
 import { lessons, places } from '../../db/tables/lessons';
 import { billPlans } from './billPlans';
-import { isUsedUp } from './planSql';
+import { isPlanOfPlace, isUsedUp } from './planSql';
 
 type Place = Awaited<ReturnType<typeof loadPlaces>>[number];
 
@@ -68,10 +68,7 @@ function loadPlaces({ db }: InstitutionContext, lessonIds: readonly string[]) {
     })
     .from(places)
     .innerJoin(lessons, eq(lessons.id, places.lessonId))
-    .leftJoin(
-      placePlans,
-      and(eq(placePlans.lessonId, places.lessonId), eq(placePlans.studentId, places.studentId)),
-    )
+    .leftJoin(placePlans, isPlanOfPlace)
     .where(
       and(
         isAnyOf(lessons.id, lessonIds),

@@ -1,10 +1,10 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import type { InstitutionContext } from '../../context';
 import { found, isAnyOf } from '../../db/queries';
-import { plans } from '../../db/tables/billing';
-import { lessons } from '../../db/tables/lessons';
+import { placePlans, plans } from '../../db/tables/billing';
+import { lessons, places } from '../../db/tables/lessons';
 import { refuse } from '../../http/refuse';
-import { isLive } from './planSql';
+import { isLive, isPlanOfPlace } from './planSql';
 
 interface Choice {
   lessonIds: readonly string[];
@@ -50,4 +50,25 @@ export async function choosePlan(context: InstitutionContext, choice: Choice): P
       and place.student_id = ${choice.studentId}
     on conflict (lesson_id, student_id) do update
     set plan_id = excluded.plan_id, settled_as = null, free = false, uncovered = false`);
+}
+
+/** Writes down what was understood while this was the student's only plan for private lessons. */
+export async function keepPlannedLessons(
+  context: InstitutionContext,
+  { id: planId, studentId }: { id: string; studentId: string },
+): Promise<void> {
+  const planned = await context.db
+    .select({ id: lessons.id })
+    .from(places)
+    .innerJoin(lessons, eq(lessons.id, places.lessonId))
+    .leftJoin(placePlans, isPlanOfPlace)
+    .where(
+      and(
+        eq(places.studentId, studentId),
+        eq(lessons.status, 'scheduled'),
+        isNull(lessons.groupId),
+        isNull(placePlans.settledAs),
+      ),
+    );
+  await choosePlan(context, { lessonIds: planned.map((lesson) => lesson.id), studentId, planId });
 }

@@ -1,5 +1,11 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { placePlans } from '../../db/tables/billing';
+import { places } from '../../db/tables/lessons';
+
+export const isPlanOfPlace = and(
+  eq(placePlans.lessonId, places.lessonId),
+  eq(placePlans.studentId, places.studentId),
+);
 
 /** How many lessons count under the row of `plans`. */
 export const countedLessons = sql`(

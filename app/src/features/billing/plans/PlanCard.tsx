@@ -43,13 +43,13 @@ export function PackageUse({ plan: { packageUse, packageSize } }: { plan: Plan }
   const { used, number } = packageUse;
   return (
     <Stack gap={space.small}>
-      <ProgressBar value={used / packageSize} />
       <Row wrap gap={space.tight} justify="space-between">
         <Text variant="label">{t('plans.used', { used, size: packageSize })}</Text>
         <Text variant="small" tone="secondary">
           {t('plans.packageNumber', { number })}
         </Text>
       </Row>
+      <ProgressBar value={used / packageSize} />
     </Stack>
   );
 }

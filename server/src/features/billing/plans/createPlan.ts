@@ -2,7 +2,7 @@ import type { Answer, Parsed } from '@kursiva/core/contract';
 import type { Plan } from '@kursiva/core/contract/plans';
 import { firstDayOf, monthOf, plusMonths } from '@kursiva/core/rules/dates';
 import { chargesOwed, type PlanTerms } from '@kursiva/core/rules/pricing';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, isNull, ne } from 'drizzle-orm';
 import type { MemberContext } from '../../../context';
 import { findEnrolledStudent, findGroup } from '../../../db/lookups';
 import { found } from '../../../db/queries';
@@ -10,16 +10,30 @@ import { charges, plans } from '../../../db/tables/billing';
 import { groupMembers } from '../../../db/tables/groups';
 import { refuse } from '../../../http/refuse';
 import { billPlans } from '../billPlans';
+import { keepPlannedLessons } from '../choosePlan';
+import { endPlansWhere } from '../endPlans';
 import { isLive } from '../planSql';
 import { readPlan } from './readPlans';
 
 const MOST_MONTHS_BACK = 36;
 const LATER_MONTHS_PREVIEWED = 2;
 
+const areLiveFor = (studentId: string, groupId?: string | null) =>
+  and(
+    eq(plans.studentId, studentId),
+    groupId ? eq(plans.groupId, groupId) : isNull(plans.groupId),
+    isLive,
+  );
+
 /** A plan runs only for an enrolled student, and a group's only for a member who has no other. */
 export async function checkPlanMayRun(
   context: MemberContext,
-  { id, studentId, groupId }: { id?: string; studentId: string; groupId?: string | null },
+  {
+    id,
+    studentId,
+    groupId,
+    otherPlan,
+  }: Pick<Parsed<'createPlan'>, 'studentId' | 'groupId' | 'otherPlan'> & { id?: string },
 ): Promise<void> {
   const { db } = context;
   await findEnrolledStudent(context, studentId);
@@ -30,14 +44,10 @@ export async function checkPlanMayRun(
     and(eq(groupMembers.groupId, groupId), eq(groupMembers.studentId, studentId)),
   );
   if (seats === 0) refuse('plan_needs_membership', { field: 'groupId' });
+  if (otherPlan === 'ends') return;
   const others = await db.$count(
     plans,
-    and(
-      eq(plans.studentId, studentId),
-      eq(plans.groupId, groupId),
-      id ? ne(plans.id, id) : undefined,
-      isLive,
-    ),
+    and(areLiveFor(studentId, groupId), id ? ne(plans.id, id) : undefined),
   );
   if (others > 0) refuse('group_has_plan', { field: 'groupId' });
 }
@@ -76,11 +86,23 @@ export async function previewPlan(
   };
 }
 
+async function makeRoom(
+  context: MemberContext,
+  { studentId, groupId, otherPlan }: Parsed<'createPlan'>,
+): Promise<void> {
+  const areOthers = areLiveFor(studentId, groupId);
+  if (otherPlan === 'ends') await endPlansWhere(context, areOthers);
+  if (otherPlan !== 'keeps_lessons') return;
+  const [only, another] = await context.db.select().from(plans).where(areOthers);
+  if (only && !another) await keepPlannedLessons(context, only);
+}
+
 export async function createPlan(
   context: MemberContext,
   input: Parsed<'createPlan'>,
 ): Promise<Plan> {
   await checkTerms(context, input);
+  await makeRoom(context, input);
   const created = await context.db
     .insert(plans)
     .values({

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePagedRead } from '@/api/usePagedRead';
 import { useRead } from '@/api/useRead';
-import { Button, Columns, Notice, Text, toast } from '@/components';
+import { Columns, Notice, Text, toast } from '@/components';
 import {
   FormAmount,
   FormDate,
@@ -17,7 +17,7 @@ import {
 import type { ScreenProps } from '@/navigation/routes';
 import { useNow } from '@/store/clock';
 import { usePlans, usePlanWords } from '../usePlans';
-import { blankPlan, planDraft } from './planDraft';
+import { blankPlan, OTHER_PLAN_CHOICES, otherPlanAmong, planDraft } from './planDraft';
 import { PlanPreview } from './PlanPreview';
 
 export function PlanEditorScreen({ route, navigation }: ScreenProps<'PlanEditor'>) {
@@ -27,11 +27,11 @@ export function PlanEditorScreen({ route, navigation }: ScreenProps<'PlanEditor'
   const words = usePlanWords();
   const student = useRead('getStudent', { id: studentId });
   const groups = usePagedRead('listGroups', { studentId }, { all: true });
-  const privatePlan = usePlans(studentId).data?.items.find((plan) => plan.live && !plan.groupId);
+  const plans = usePlans(studentId).data?.items ?? [];
 
   const form = useEndpointForm('createPlan', {
     values: blankPlan(studentId, groupId, today),
-    toInput: planDraft,
+    toInput: (typed) => planDraft(typed, plans),
     onSaved() {
       toast(t('plans.editor.saved'));
       navigation.goBack();
@@ -39,6 +39,7 @@ export function PlanEditorScreen({ route, navigation }: ScreenProps<'PlanEditor'
   });
   const values = useWatch({ control: form.control });
   const type = useWatch({ control: form.control, name: 'type' });
+  const otherPlan = otherPlanAmong(plans, values);
   const isMonthly = type === 'monthly';
   const groupOptions = (groups.data?.items ?? []).map(({ id, name }) => ({
     value: id,
@@ -78,18 +79,20 @@ export function PlanEditorScreen({ route, navigation }: ScreenProps<'PlanEditor'
           hint={groups.data?.items.length === 0 ? t('plans.editor.noGroup') : undefined}
         />
       )}
-      {privatePlan && !isMonthly && !values.groupId && (
-        <Notice
-          tone="info"
-          text={t('plans.editor.otherPrivatePlan', { plan: words.name(privatePlan) })}
-        >
-          <Button
-            small
-            variant="secondary"
-            label={t('plans.editor.openOther')}
-            onPress={() => navigation.navigate('PlanDetail', { studentId, planId: privatePlan.id })}
-          />
-        </Notice>
+      {otherPlan?.groupId && (
+        <Notice tone="info" text={t('plans.editor.replaces', { price: words.price(otherPlan) })} />
+      )}
+      {otherPlan?.groupId === null && (
+        <FormSelect
+          form={form}
+          name="otherPlan"
+          label={t('plans.editor.otherPlan', { plan: words.name(otherPlan) })}
+          options={OTHER_PLAN_CHOICES.map((value) => ({
+            value,
+            label: t(`plans.editor.fate.${value}`),
+            detail: t(`plans.editor.fateDetail.${value}`),
+          }))}
+        />
       )}
 
       <Columns>
@@ -121,16 +124,17 @@ export function PlanEditorScreen({ route, navigation }: ScreenProps<'PlanEditor'
           />
         )}
       </Columns>
-      {type !== 'hourly' && <FormDate form={form} name="firstDue" label={t('plans.firstDue')} />}
-      <FormText
-        form={form}
-        name="label"
-        label={t('plans.label')}
-        placeholder={t('plans.labelExample')}
-        hint={t('plans.labelHint')}
-      />
+      <Columns>
+        {type !== 'hourly' && <FormDate form={form} name="firstDue" label={t('plans.firstDue')} />}
+        <FormText
+          form={form}
+          name="label"
+          label={t('plans.label')}
+          placeholder={t('plans.labelExample')}
+        />
+      </Columns>
 
-      <PlanPreview draft={planDraft(values)} />
+      <PlanPreview draft={planDraft(values, plans)} />
     </FormScreen>
   );
 }

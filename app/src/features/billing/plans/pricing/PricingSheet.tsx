@@ -69,7 +69,7 @@ export function PricingSheet({ lessons, current, onClose }: PricingSheetProps) {
   const option = (value: string) => ({
     radio: true,
     value: choice === value,
-    onChange: () => form.setValue('choice', value),
+    onChange: () => form.setValue('choice', value, { shouldDirty: true }),
   });
 
   function makePlan() {
@@ -97,7 +97,7 @@ export function PricingSheet({ lessons, current, onClose }: PricingSheetProps) {
         <LessonChooser
           lessons={lessons}
           chosenIds={lessonIds}
-          onChange={(ids) => form.setValue('lessonIds', ids)}
+          onChange={(ids) => form.setValue('lessonIds', ids, { shouldDirty: true })}
         />
       )}
       <Loaded read={plans}>
