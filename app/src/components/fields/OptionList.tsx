@@ -13,8 +13,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SearchField } from '@/components/fields/TextField';
 import { Icon, type IconName } from '@/components/Icon';
-import { Stack, useIsWide } from '@/components/layout';
+import { Stack } from '@/components/layout';
 import { OverlayHeader } from '@/components/overlays/OverlayHeader';
+import { useCloseOnLeave } from '@/components/overlays/useCloseOnLeave';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, radius, shadows, sizes, space } from '@/constants/theme';
@@ -89,7 +90,8 @@ export function OptionList<Value>({
   onClose,
 }: OptionListProps<Value>) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  useCloseOnLeave(onClose);
+  const isWide = anchor !== null;
   const insets = useSafeAreaInsets();
   const [typed, setTyped] = useState('');
   const searchable = Boolean(onSearch) || options.length >= SEARCH_FROM;

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlayHeader, type OverlayHeaderProps } from '@/components/overlays/OverlayHeader';
 import { SheetOverlays } from '@/components/overlays/OverlayProvider';
 import { confirm } from '@/components/overlays/overlayStore';
+import { useCloseOnLeave } from '@/components/overlays/useCloseOnLeave';
 import { colors, radius, sizes, space } from '@/constants/theme';
 import { InSheetContext } from '@/platform/TextEntry';
 
@@ -30,6 +31,7 @@ export function Sheet({ visible = true, dirty = false, onClose, children, ...hea
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
+  useCloseOnLeave(visible ? onClose : undefined);
   if (!visible) return null;
 
   const requestClose = () => {

@@ -13,7 +13,6 @@ export const en = {
   free: 'free',
   unmarked: 'Not marked',
   closed: 'Closed',
-  closedFrom: 'from {{time}}',
   cancelled: '{{lessons}} cancelled',
   cancelledTitle: 'Cancelled lessons',
   filter: 'Filter',
@@ -23,7 +22,6 @@ export const en = {
   showCalendar: 'Show calendar',
   clearFilters: 'Clear filters',
   removeFilter: 'Remove filter: {{name}}',
-  teacherAway: 'Teacher away',
 };
 
 export const tr: typeof en = {
@@ -41,7 +39,6 @@ export const tr: typeof en = {
   free: 'boş',
   unmarked: 'Yoklama yok',
   closed: 'Tatil',
-  closedFrom: '{{time}} itibarıyla',
   cancelled: '{{lessons}} iptal',
   cancelledTitle: 'İptal edilen dersler',
   filter: 'Filtrele',
@@ -51,5 +48,4 @@ export const tr: typeof en = {
   showCalendar: 'Takvimi göster',
   clearFilters: 'Filtreleri temizle',
   removeFilter: 'Filtreyi kaldır: {{name}}',
-  teacherAway: 'Öğretmen izni',
 };

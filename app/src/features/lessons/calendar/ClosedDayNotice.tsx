@@ -2,7 +2,7 @@ import { closureOn } from '@kursiva/core/rules/closedDays';
 import type { LocalDate } from '@kursiva/core/rules/dates';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
-import { useFormat } from '@/i18n/useFormat';
+import { usePeriodText } from '@/features/lessons/planning/closedDays/usePeriodText';
 import type { Timetable } from './timetable';
 
 /** Names what is closed on the days in view, also where it is only one of several branches. */
@@ -14,20 +14,16 @@ export function ClosedDayNotice({
   dates: LocalDate[];
 }) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const periodText = usePeriodText();
   const { branches, closedDays } = timetable;
   const lines = closedDays.flatMap((day) => {
     const branch = branches.find(({ id }) => id === day.branchId);
     if ((day.branchId && !branch) || !dates.some((date) => closureOn([day], date))) return [];
-    const first = [
-      format.dayMonth(day.firstDay),
-      day.fromTime && t('calendar.closedFrom', { time: day.fromTime }),
+    return [
+      `${t('calendar.closed')}: ${day.name}`,
+      branches.length > 1 && branch?.name,
+      periodText(day),
     ]
-      .filter(Boolean)
-      .join(' ');
-    const period =
-      day.firstDay === day.lastDay ? first : `${first} – ${format.dayMonth(day.lastDay)}`;
-    return [`${t('calendar.closed')}: ${day.name}`, branches.length > 1 && branch?.name, period]
       .filter(Boolean)
       .join(' · ');
   });

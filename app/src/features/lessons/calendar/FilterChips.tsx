@@ -26,7 +26,7 @@ export function FilterChips({
   const away = teacher && (
     <Chip
       icon="swap-horizontal"
-      label={t('calendar.teacherAway')}
+      label={t('planning.away.title')}
       onPress={() => navigation.navigate('TeacherAway', { teacherId: teacher.id })}
     />
   );

@@ -78,6 +78,9 @@ export const GridColumn = memo(function GridColumn({
             ]}
           />
         ))}
+      {hours.from <= nowMinute && nowMinute < hours.to && (
+        <View style={[styles.across, styles.now, { top: topOf(scale, nowMinute) }]} />
+      )}
       {live.map((block) => (
         <LessonBlock
           key={block.lesson.id}
@@ -87,9 +90,6 @@ export const GridColumn = memo(function GridColumn({
           namesTeacher={namesTeachers}
         />
       ))}
-      {hours.from <= nowMinute && nowMinute < hours.to && (
-        <View style={[styles.across, styles.now, { top: topOf(scale, nowMinute) }]} />
-      )}
     </View>
   );
 });

@@ -95,7 +95,7 @@ export function NewLessonEditor({ prefill }: { prefill: Prefill }) {
             followsBranch={isBranchGuessed && values.branchId === initial.branchId}
           />
         )}
-        <TeacherField {...editor} />
+        <TeacherField {...editor} anyBranch={values.kind === 'private'} />
       </Columns>
       {plans.length > 0 && <PlanField {...editor} plans={plans} />}
       <Columns>

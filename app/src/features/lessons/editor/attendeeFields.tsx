@@ -1,5 +1,6 @@
 import type { Plan } from '@kursiva/core/contract/plans';
 import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePagedRead } from '@/api/usePagedRead';
 import { skip, useRead } from '@/api/useRead';
@@ -10,6 +11,18 @@ import { useFormat } from '@/i18n/useFormat';
 import type { LessonValues } from './lessonValues';
 import { useMoveToBranch } from './slotFields';
 import type { LessonForm } from './useLessonForm';
+
+/** The contract reports a lesson with nobody in it under the student, and only after other faults. */
+function useAttendee(form: LessonForm['form'], name: 'studentId' | 'groupId') {
+  const format = useFormat();
+  const { isSubmitted } = useFormState({ control: form.control });
+  const { value, error } = useField(form, name);
+  const { error: underStudent } = useField(form, 'studentId');
+  return {
+    value,
+    error: isSubmitted && !value ? format.refusal({ code: 'required' }) : (error ?? underStudent),
+  };
+}
 
 interface StudentFieldProps extends LessonForm {
   /** The student that the editor was opened for, who may not be on the first page. */
@@ -45,7 +58,7 @@ export function StudentField({
 
   return (
     <SelectField
-      {...useField(form, 'studentId')}
+      {...useAttendee(form, 'studentId')}
       label={t('common.student')}
       options={students.map(({ id, name, branchName }) => ({
         value: id,
@@ -66,9 +79,6 @@ export function GroupField({ form, values, change }: LessonForm) {
   const read = usePagedRead('listGroups', {}, { all: true });
   const groups = read.data?.items ?? [];
   const moveTo = useMoveToBranch(values);
-  const { value, error } = useField(form, 'groupId');
-  // The contract reports a lesson with nobody in it under the student.
-  const { error: nobodyChosen } = useField(form, 'studentId');
 
   function choose(groupId: string) {
     const group = groups.find(({ id }) => id === groupId);
@@ -78,8 +88,7 @@ export function GroupField({ form, values, change }: LessonForm) {
   return (
     <SelectField
       label={t('common.group')}
-      value={value}
-      error={error ?? nobodyChosen}
+      {...useAttendee(form, 'groupId')}
       options={groups.map(({ id, name, teacherName, memberIds, capacity }) => ({
         value: id,
         label: name,

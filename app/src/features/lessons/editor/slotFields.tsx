@@ -1,7 +1,7 @@
 import { durationMin } from '@kursiva/core/contract/lessons';
 import { useTranslation } from 'react-i18next';
-import { Columns, PillSelect } from '@/components';
-import { FormDateTime, FormSelect, FormStepper } from '@/components/form';
+import { Columns, PillSelect, SelectField } from '@/components';
+import { FormDateTime, FormSelect, FormStepper, useField } from '@/components/form';
 import { useBranches, useTeachers } from '@/features/institution/useBranches';
 import { useFormat } from '@/i18n/useFormat';
 import type { LessonValues } from './lessonValues';
@@ -38,19 +38,40 @@ export function BranchChoice({ values, change }: LessonForm) {
   );
 }
 
-export function TeacherField({ form, values: { branchId } }: LessonForm) {
+interface TeacherFieldProps extends LessonForm {
+  /** Also offers the other branches' teachers; choosing one takes the lesson there. */
+  anyBranch?: boolean;
+}
+
+export function TeacherField({ form, values, change, anyBranch }: TeacherFieldProps) {
   const { t } = useTranslation();
   const teachers = useTeachers({ active: true });
+  const branches = useBranches() ?? [];
+  const moveTo = useMoveToBranch(values);
+  const options = (teachers ?? []).map(({ id, name, branchIds }) => {
+    const isLocal = branchIds.some((branchId) => branchId === values.branchId);
+    const elsewhere = isLocal
+      ? undefined
+      : branches.find((branch) => branchIds.includes(branch.id));
+    return { value: id, label: name, detail: elsewhere?.name, isLocal, elsewhere };
+  });
+
+  function choose(teacherId: string) {
+    const elsewhere = options.find(({ value }) => value === teacherId)?.elsewhere;
+    change({ ...(elsewhere && moveTo(elsewhere.id)), teacherId });
+  }
+
   return (
-    <FormSelect
-      form={form}
-      name="teacherId"
+    <SelectField
+      {...useField(form, 'teacherId')}
       label={t('common.teacher')}
       loading={!teachers}
       emptyText={t('lessonEditor.noTeachers')}
-      options={(teachers ?? [])
-        .filter(({ branchIds }) => branchId && branchIds.includes(branchId))
-        .map(({ id, name }) => ({ value: id, label: name }))}
+      options={[
+        ...options.filter(({ isLocal }) => isLocal),
+        ...options.filter(({ elsewhere }) => anyBranch && elsewhere),
+      ]}
+      onChange={choose}
     />
   );
 }
