@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, SummaryCard, Tag } from '@/components';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 import { useMembership } from '@/store/session';
-import { dotted } from './useChargeWords';
 
 interface BalanceCardProps {
   studentId: string;

@@ -8,6 +8,7 @@ import { Button, Columns, Screen, SectionHeader } from '@/components';
 import { LoadedScreen } from '@/components/data';
 import { CollectSheet } from '@/features/payments/CollectSheet';
 import { ReminderButton } from '@/features/reminders/ReminderButton';
+import { useFormat } from '@/i18n/useFormat';
 import type { ScreenProps } from '@/navigation/routes';
 import { useMembership } from '@/store/session';
 import { ChargeFacts } from './ChargeFacts';
@@ -20,6 +21,7 @@ import { VoidChargeSheet } from './VoidChargeSheet';
 
 export function ChargeDetailScreen({ route }: ScreenProps<'ChargeDetail'>) {
   const { t } = useTranslation();
+  const { studentName } = useFormat();
   const words = useChargeWords();
   const { role } = useMembership();
   const read = useRead('getCharge', { id: route.params.chargeId });
@@ -57,7 +59,7 @@ export function ChargeDetailScreen({ route }: ScreenProps<'ChargeDetail'>) {
         <Screen
           back
           title={words.originTitle(charge.origin)}
-          subtitle={words.student(charge.studentName)}
+          subtitle={studentName(charge.studentName)}
           footer={footerFor(charge)}
           onRefresh={read.refresh}
           refreshing={read.refreshing}

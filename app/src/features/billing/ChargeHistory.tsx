@@ -4,10 +4,10 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, Icon, ListRow, Row, type IconName } from '@/components';
 import { space, type TextTone } from '@/constants/theme';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 import { Amount } from './Amount';
-import { dotted } from './useChargeWords';
 
 const LOOKS: Record<ChargeEvent['kind'], { icon: IconName; tone: TextTone; sign?: -1 }> = {
   issued: { icon: 'add-circle-outline', tone: 'secondary' },
@@ -43,21 +43,18 @@ function EventRow({ event }: { event: ChargeEvent }) {
   const { icon, tone, sign = 1 } = LOOKS[event.kind];
   const { paymentId, amountKurus, method, voidCause } = event;
 
-  const facts = dotted(
-    format.relativeDateTime(event.at, today),
-    event.kind === 'paid' && method && t(`payments.methods.${method}`),
-    event.by,
-  );
+  const facts = dotted(format.relativeDateTime(event.at, today), event.by);
   const cause = event.reason
     ? `“${event.reason}”`
     : voidCause && t(`charges.voidCauses.${voidCause}`);
+  const detail = event.kind === 'paid' && method ? t(`payments.methods.${method}`) : cause;
 
   return (
     <ListRow
       bare
       leading={<Icon name={icon} size={22} tone={tone} />}
       title={t(`charges.events.${event.kind}`)}
-      subtitle={cause ? `${facts}\n${cause}` : facts}
+      subtitle={detail ? `${facts}\n${detail}` : facts}
       trailing={
         amountKurus !== null && (
           <Row gap={space.hair}>

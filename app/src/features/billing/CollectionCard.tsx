@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useDisabledReason } from '@/api/useWrite';
 import { Button, Card, Columns, Divider } from '@/components';
 import { ReminderButton } from '@/features/reminders/ReminderButton';
+import { dotted } from '@/i18n/dotted';
+import { useFormat } from '@/i18n/useFormat';
 import { ChargeRow } from './ChargeRow';
 import { isUnpaid } from './lines';
-import { dotted, useChargeWords } from './useChargeWords';
+import { useChargeWords } from './useChargeWords';
 
 interface CollectionCardProps {
   line: CollectionLine;
@@ -17,10 +19,11 @@ interface CollectionCardProps {
 /** A line as staff see it: while it is unpaid, it carries its two actions. */
 export function CollectionCard({ line, named, onCollect }: CollectionCardProps) {
   const { t } = useTranslation();
+  const { studentName } = useFormat();
   const words = useChargeWords();
   const disabledReason = useDisabledReason('createPayment');
   return (
-    <Card aria-label={dotted(words.student(line.charge.studentName), words.lineTitle(line))}>
+    <Card aria-label={dotted(studentName(line.charge.studentName), words.lineTitle(line))}>
       <ChargeRow bare line={line} named={named} />
       {isUnpaid(line) && (
         <>

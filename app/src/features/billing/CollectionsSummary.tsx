@@ -6,14 +6,14 @@ import { StyleSheet } from 'react-native';
 import {
   Columns,
   Icon,
-  Notice,
   Row,
+  Stack,
   SummaryCard,
   Text,
   Touchable,
   type IconName,
 } from '@/components';
-import { colors, sizes, space } from '@/constants/theme';
+import { colors, radius, sizes, space, tones, type Tone } from '@/constants/theme';
 import { useFormat } from '@/i18n/useFormat';
 
 /** The month's black card, and whatever waits for a decision by staff. */
@@ -37,7 +37,7 @@ export function CollectionsSummary({ summary }: { summary: Answer<'getCollection
         <Row justify="space-between" style={styles.links}>
           <CardLink
             icon="calendar-outline"
-            label={t('charges.receivables.short')}
+            label={t('charges.receivables.title')}
             onPress={() => navigation.navigate('Receivables')}
           />
           <CardLink
@@ -48,11 +48,10 @@ export function CollectionsSummary({ summary }: { summary: Answer<'getCollection
         </Row>
       </SummaryCard>
       {(unpricedCount > 0 || creditKurus > 0) && (
-        <Columns least={165}>
+        <Columns least={130}>
           {unpricedCount > 0 && (
-            <Notice
+            <WaitingTile
               tone="warning"
-              icon="pricetag-outline"
               title={t('charges.collections.notPriced')}
               text={
                 unpricedCount < MOST_UNPRICED_COUNTED
@@ -63,9 +62,8 @@ export function CollectionsSummary({ summary }: { summary: Answer<'getCollection
             />
           )}
           {creditKurus > 0 && (
-            <Notice
+            <WaitingTile
               tone="accent"
-              icon="wallet-outline"
               title={t('charges.collections.credit')}
               text={format.money(creditKurus)}
               onPress={() => navigation.navigate('Credits')}
@@ -96,12 +94,41 @@ function CardLink({
   );
 }
 
+interface WaitingTileProps {
+  tone: Tone;
+  title: string;
+  text: string;
+  onPress: () => void;
+}
+
+function WaitingTile({ tone, title, text, onPress }: WaitingTileProps) {
+  return (
+    <Touchable onPress={onPress} style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
+      <Stack grow gap={0}>
+        <Text variant="smallStrong" tone={tone}>
+          {title}
+        </Text>
+        <Text variant="small">{text}</Text>
+      </Stack>
+      <Icon name="chevron-forward" size={16} tone={tone} />
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   links: {
     borderTopWidth: 1,
     borderTopColor: colors.trackOnInk,
     marginBottom: -space.card,
     paddingTop: space.tight,
+  },
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.small,
+    paddingLeft: space.gap,
+    borderRadius: radius.card,
   },
   link: {
     minHeight: sizes.target,

@@ -6,17 +6,20 @@ import { usePagedRead } from '@/api/usePagedRead';
 import { Screen } from '@/components';
 import { PagedList } from '@/components/data';
 import { CollectSheet } from '@/features/payments/CollectSheet';
+import { dotted } from '@/i18n/dotted';
+import { useFormat } from '@/i18n/useFormat';
 import type { ScreenProps } from '@/navigation/routes';
 import { useMembership } from '@/store/session';
 import { ChargeRow } from './ChargeRow';
 import { isUnpaid, joinedLine, lineOf } from './lines';
 import { OwedCard } from './OwedCard';
 import { SettleButton } from './SettleButton';
-import { dotted, useChargeWords } from './useChargeWords';
+import { useChargeWords } from './useChargeWords';
 
 /** A month of hourly lessons, opened: each lesson's own charge. */
 export function LessonChargesScreen({ route }: ScreenProps<'LessonCharges'>) {
   const { t } = useTranslation();
+  const { studentName } = useFormat();
   const words = useChargeWords();
   const { role } = useMembership();
   const { planId, dueDate } = route.params;
@@ -42,7 +45,7 @@ export function LessonChargesScreen({ route }: ScreenProps<'LessonCharges'>) {
           ? t('charges.lessons.title', { month: words.monthName(monthOf(first.dueDate)) })
           : t(`charges.${words.reader}.charge`)
       }
-      subtitle={first && dotted(words.student(first.studentName), first.planLabel)}
+      subtitle={first && dotted(studentName(first.studentName), first.planLabel)}
       footer={
         unpaid && role !== 'student' && <SettleButton line={unpaid} onCollect={setCollecting} />
       }

@@ -2,19 +2,20 @@ import type { Charge } from '@kursiva/core/contract/charges';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components';
 import { ReasonSheet } from '@/components/form';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
-import { dotted, useChargeWords } from './useChargeWords';
+import { useChargeWords } from './useChargeWords';
 
 export function VoidChargeSheet({ charge, onClose }: { charge: Charge; onClose: () => void }) {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { money, studentName } = useFormat();
   const words = useChargeWords();
   return (
     <ReasonSheet
       endpoint="voidCharge"
       input={{ id: charge.id }}
       title={t('charges.void.title')}
-      subtitle={dotted(words.student(charge.studentName), words.title(charge))}
+      subtitle={dotted(studentName(charge.studentName), words.title(charge))}
       message={t(charge.paidKurus > 0 ? 'charges.void.paid' : 'charges.void.unpaid', {
         amount: money(charge.amountKurus),
         paid: money(charge.paidKurus),

@@ -9,14 +9,13 @@ import {
 } from '@kursiva/core/rules/dates';
 import type { ChargeOrigin } from '@kursiva/core/rules/pricing';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 import { useMembership } from '@/store/session';
 import { isUnpaid } from './lines';
 
-/** `Piyano · 2/3. taksit`, leaving out whatever is missing. */
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
+export { dotted };
 
 const HALF_A_YEAR_DAYS = 180;
 
@@ -111,6 +110,5 @@ export function useChargeWords() {
     due,
     /** 6 gün gecikti · ₺200,00 ödendi */
     standing,
-    student: (name: string) => name || t('charges.deletedStudent'),
   } as const;
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Button, Notice, toast } from '@/components';
 import { FormAmount, FormSelect, FormSheet, useEndpointForm } from '@/components/form';
 import { remainingOf } from '@/features/billing/lines';
-import { dotted, useChargeWords } from '@/features/billing/useChargeWords';
+import { useChargeWords } from '@/features/billing/useChargeWords';
 import { useFormat } from '@/i18n/useFormat';
 import { CreditOffer } from './CreditOffer';
 import { LineChooser } from './LineChooser';
@@ -21,7 +21,7 @@ interface CollectSheetProps {
 /** Opens with the whole remainder and the last method filled in, so that one tap confirms. */
 export function CollectSheet({ lines, onClose }: CollectSheetProps) {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { money, studentName } = useFormat();
   const words = useChargeWords();
   const methodOptions = useMethodOptions(DESK_METHODS);
   const lastMethod = useLastMethod((last) => last.method);
@@ -65,19 +65,19 @@ export function CollectSheet({ lines, onClose }: CollectSheetProps) {
 
   const [first] = chosen;
   if (!first) return null;
-  const { studentId, studentName } = first.charge;
+  const { studentId } = first.charge;
+  const name = studentName(first.charge.studentName);
+  const subject =
+    chosen.length > 1
+      ? t('payments.collect.charges', { count: chosen.length })
+      : words.lineTitle(first);
 
   return (
     <FormSheet
       form={form}
-      leading={<Avatar name={words.student(studentName)} />}
-      title={words.student(studentName)}
-      subtitle={dotted(
-        chosen.length > 1
-          ? t('payments.collect.charges', { count: chosen.length })
-          : words.lineTitle(first),
-        t('charges.left', { amount: money(leftKurus) }),
-      )}
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={`${subject}\n${t('charges.left', { amount: money(leftKurus) })}`}
       submit={{
         icon: 'checkmark-circle',
         label: fits

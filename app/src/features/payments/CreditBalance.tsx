@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useDisabledReason } from '@/api/useWrite';
 import { Avatar, Button, Card, Columns, Divider, ListRow } from '@/components';
 import { Amount } from '@/features/billing/Amount';
-import { dotted, useChargeWords } from '@/features/billing/useChargeWords';
+import { dotted } from '@/i18n/dotted';
+import { useFormat } from '@/i18n/useFormat';
 import { PayBackSheet } from './PayBackSheet';
 import { SpendCreditSheet } from './SpendCreditSheet';
 
@@ -18,7 +19,8 @@ interface CreditBalanceProps {
 /** A student's credit, with its two ways out: toward a charge, or back to the family. */
 export function CreditBalance({ credit, named, onPress }: CreditBalanceProps) {
   const { t } = useTranslation();
-  const name = useChargeWords().student(credit.studentName);
+  const { studentName } = useFormat();
+  const name = studentName(credit.studentName);
   const disabledReason = useDisabledReason('spendCredit');
   const [sheet, setSheet] = useState<'spend' | 'payBack'>();
   const close = () => setSheet(undefined);

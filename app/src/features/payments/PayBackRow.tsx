@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/api/useWrite';
 import { Button, Card, confirm, Divider, ListRow, Row, Tag, Text, toast } from '@/components';
 import { Amount } from '@/features/billing/Amount';
-import { dotted, useChargeWords } from '@/features/billing/useChargeWords';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 
@@ -11,7 +11,7 @@ export function PayBackRow({ payBack }: { payBack: PayBack }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useNow();
-  const name = useChargeWords().student(payBack.studentName);
+  const name = format.studentName(payBack.studentName);
   const { send, ...state } = useWrite('undoPayBack');
   const { id, amountKurus, note, undone } = payBack;
 

@@ -4,7 +4,6 @@ import { formatLira } from '@kursiva/core/rules/money';
 import { useTranslation } from 'react-i18next';
 import { Avatar, toast } from '@/components';
 import { FormAmount, FormSelect, FormSheet, FormText, useEndpointForm } from '@/components/form';
-import { useChargeWords } from '@/features/billing/useChargeWords';
 import { useFormat } from '@/i18n/useFormat';
 import { useMethodOptions } from './methods';
 
@@ -12,8 +11,8 @@ const USUAL: { method: PaymentMethod; note: string } = { method: 'cash', note: '
 
 export function PayBackSheet({ credit, onClose }: { credit: Credit; onClose: () => void }) {
   const { t } = useTranslation();
-  const { money } = useFormat();
-  const name = useChargeWords().student(credit.studentName);
+  const { money, studentName } = useFormat();
+  const name = studentName(credit.studentName);
   const methodOptions = useMethodOptions(PAYMENT_METHODS);
 
   const form = useEndpointForm('createPayBack', {

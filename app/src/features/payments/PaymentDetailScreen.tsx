@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRead } from '@/api/useRead';
 import { Card, KeyValue, Notice, Screen, SummaryCard, Tag } from '@/components';
 import { LoadedScreen } from '@/components/data';
-import { dotted } from '@/features/billing/useChargeWords';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNow } from '@/store/clock';

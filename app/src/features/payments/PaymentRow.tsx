@@ -3,14 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Tag } from '@/components';
 import { Amount } from '@/features/billing/Amount';
-import { dotted, useChargeWords } from '@/features/billing/useChargeWords';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { METHOD_ICONS } from './methods';
 
 /** The students that a payment was for. Siblings can share one. */
 export function usePaidFor(): (payment: Payment) => string {
-  const { student } = useChargeWords();
-  return ({ parts }) => [...new Set(parts.map((part) => student(part.studentName)))].join(', ');
+  const { studentName } = useFormat();
+  return ({ parts }) => [...new Set(parts.map((part) => studentName(part.studentName)))].join(', ');
 }
 
 interface PaymentRowProps {

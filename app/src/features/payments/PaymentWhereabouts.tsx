@@ -4,17 +4,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, SectionHeader } from '@/components';
 import { Amount } from '@/features/billing/Amount';
-import { dotted, useChargeWords } from '@/features/billing/useChargeWords';
+import { useChargeWords } from '@/features/billing/useChargeWords';
+import { dotted } from '@/i18n/dotted';
+import { useFormat } from '@/i18n/useFormat';
 
 /** Where each kuruş of a payment is now: on a charge, held as credit, or paid back. */
 export function PaymentWhereabouts({ payment }: { payment: Payment }) {
   const { t } = useTranslation();
+  const { studentName } = useFormat();
   const words = useChargeWords();
   const navigation = useNavigation();
   const { parts, allocations } = payment;
   const creditKurus = sumKurus(parts, (part) => part.creditKurus);
   const paidBackKurus = sumKurus(parts, (part) => part.paidBackKurus);
-  const names = new Map(parts.map((part) => [part.studentId, words.student(part.studentName)]));
+  const names = new Map(parts.map((part) => [part.studentId, studentName(part.studentName)]));
   if (allocations.length === 0 && creditKurus + paidBackKurus === 0) return null;
 
   return (

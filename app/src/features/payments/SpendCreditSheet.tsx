@@ -7,16 +7,15 @@ import { Avatar, Button, EmptyState, Sheet, Skeleton, Stack, Text } from '@/comp
 import { Loaded } from '@/components/data';
 import { space } from '@/constants/theme';
 import { lineKey, remainingOf } from '@/features/billing/lines';
-import { useChargeWords } from '@/features/billing/useChargeWords';
 import { useFormat } from '@/i18n/useFormat';
 import { LineCheck } from './LineCheck';
 import { useSpendCredit } from './useSpendCredit';
 
 export function SpendCreditSheet({ credit, onClose }: { credit: Credit; onClose: () => void }) {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { money, studentName } = useFormat();
   const { studentId, creditKurus } = credit;
-  const name = useChargeWords().student(credit.studentName);
+  const name = studentName(credit.studentName);
   const unpaid = usePagedRead(
     'listCollections',
     { studentId, status: 'unpaid' },

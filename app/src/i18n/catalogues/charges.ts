@@ -96,9 +96,8 @@ export const en = {
     done: 'Charge of {{amount}} added',
   },
   receivables: {
-    title: 'Receivables calendar',
-    short: 'Receivables',
-    subtitle: 'What falls due, and when',
+    title: 'Receivables',
+    subtitle: 'Calendar of due dates',
     days: 'Day by day',
     months: 'Months ahead',
     previous: 'Previous month',
@@ -218,7 +217,7 @@ export const tr: typeof en = {
     paid: 'Ödeme alındı',
     credit_used: 'Fazla ödemeden karşılandı',
     retaken: 'Önceki ödeme yeniden bu borca sayıldı',
-    to_credit: 'Ödenen tutar fazla ödemeye aktarıldı',
+    to_credit: 'Fazla ödemeye geçti',
     reversed: 'Ödeme geri alındı',
   },
   voidCauses: {
@@ -249,7 +248,6 @@ export const tr: typeof en = {
   },
   receivables: {
     title: 'Alacak takvimi',
-    short: 'Alacak takvimi',
     subtitle: 'Hangi gün, ne kadar',
     days: 'Gün gün',
     months: 'Gelecek aylar',

@@ -44,7 +44,7 @@ export const en = {
   },
   credit: {
     title: 'Credit',
-    subtitle: 'Money that is on no charge',
+    subtitle: 'Money on no charge',
     held: 'Held',
     use: 'Use credit',
     amount: '{{amount}} of credit',
@@ -138,7 +138,7 @@ export const tr: typeof en = {
   },
   credit: {
     title: 'Fazla ödeme',
-    subtitle: 'Bir borca sayılmamış tutarlar',
+    subtitle: 'Borca sayılmamış para',
     held: 'Bekleyen',
     use: 'Borca say',
     amount: 'Fazla ödeme {{amount}}',
@@ -169,8 +169,8 @@ export const tr: typeof en = {
     empty: 'Henüz iade yapılmadı',
   },
   day: {
-    title: 'Günün ödemeleri',
-    subtitle: 'Kasa kapanışı için',
+    title: 'Günlük kasa',
+    subtitle: 'Günün ödemeleri',
     previous: 'Önceki gün',
     next: 'Sonraki gün',
     collected: 'Tahsil edilen · {{day}}',

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text, Touchable, useIsWide } from '@/components';
 import { colors, radius, sizes, space, tones } from '@/constants/theme';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 import { CHARGE_TONES } from '../ChargeStatusTag';
-import { dotted } from '../useChargeWords';
 import { outstandingOf, roughLira, standingOf, type ReceivableDay } from './receivable';
 
 export const STANDING_ICONS = {

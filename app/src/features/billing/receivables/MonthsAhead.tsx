@@ -3,9 +3,9 @@ import { sumKurus } from '@kursiva/core/rules/money';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, ProgressBar, SummaryCard } from '@/components';
 import { colors } from '@/constants/theme';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { Amount } from '../Amount';
-import { dotted } from '../useChargeWords';
 import { outstandingOf, paidOf, type ReceivableMonth } from './receivable';
 
 interface MonthsAheadProps {
