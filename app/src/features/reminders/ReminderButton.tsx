@@ -1,6 +1,7 @@
 import type { ReminderState } from '@kursiva/core/contract/reminders';
 import { dateOf } from '@kursiva/core/rules/dates';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useWrite } from '@/api/useWrite';
 import { Button, Stack, Text, toast } from '@/components';
 import { space } from '@/constants/theme';
@@ -13,14 +14,14 @@ interface ReminderButtonProps {
   charge: ReminderState & { id: string };
   /** All the charges of a line, which go into one text. */
   chargeIds?: string[];
-  small?: boolean;
 }
 
-export function ReminderButton({ charge, chargeIds, small = true }: ReminderButtonProps) {
+export function ReminderButton({ charge, chargeIds }: ReminderButtonProps) {
   const { id, lastReminderAt, reminderBlock } = charge;
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useNow();
+  const hasRoomForIcon = useWindowDimensions().width >= 360;
   const reminder = useWrite('sendReminder');
 
   async function send() {
@@ -42,7 +43,7 @@ export function ReminderButton({ charge, chargeIds, small = true }: ReminderButt
   if (reminderBlock === 'reminded_recently') {
     return (
       <Button
-        small={small}
+        small
         label={t('messages.reminder.sentAt', { when })}
         disabledReason={t('messages.reminder.onceADay')}
       />
@@ -51,9 +52,9 @@ export function ReminderButton({ charge, chargeIds, small = true }: ReminderButt
   return (
     <Stack gap={space.tight}>
       <Button
-        small={small}
+        small
         variant="secondary"
-        icon="chatbubble-outline"
+        icon={hasRoomForIcon ? 'chatbubble-outline' : undefined}
         label={t('messages.reminder.send')}
         busy={reminder.busy}
         disabledReason={

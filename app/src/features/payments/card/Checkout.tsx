@@ -31,6 +31,10 @@ export function Checkout({ lines, options, route, navigation }: CheckoutProps) {
   const chosen = lines.filter((line) => ticked[lineKey(line)] ?? atFirst.includes(line));
   const chargeIds = chosen.flatMap((line) => line.chargeIds);
   const totalKurus = sumKurus(chosen, remainingOf);
+  const isOpenedFor = (studentId: string) => Number(studentId === route.params?.studentId);
+  const children = [...groupBy(lines, (line) => line.charge.studentId)].sort(
+    ([one], [other]) => isOpenedFor(other) - isOpenedFor(one),
+  );
   const choose = (changed: CollectionLine[], isOn: boolean) =>
     setTicked({ ...ticked, ...Object.fromEntries(changed.map((line) => [lineKey(line), isOn])) });
 
@@ -47,9 +51,9 @@ export function Checkout({ lines, options, route, navigation }: CheckoutProps) {
       expectedKurus: totalKurus,
       returnTo: RETURN_TARGET,
     }),
-    onSaved(started) {
-      openPageOnArrival(started);
-      navigation.replace('CardResult', { paymentId: started.paymentId });
+    onSaved({ paymentId }) {
+      openPageOnArrival(paymentId);
+      navigation.replace('CardResult', { paymentId });
     },
   });
 
@@ -94,7 +98,7 @@ export function Checkout({ lines, options, route, navigation }: CheckoutProps) {
         value={formatMoney(totalKurus)}
         note={t('card.chosen', { count: chosen.length })}
       />
-      {[...groupBy(lines, (line) => line.charge.studentId)].map(([studentId, own]) => (
+      {children.map(([studentId, own]) => (
         <ChildLines key={studentId} lines={own} chosen={chosen} onChoose={choose} />
       ))}
       <Notice tone="accent" icon="shield-checkmark" text={t('card.cardStaysAtBank')} />

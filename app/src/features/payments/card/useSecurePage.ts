@@ -1,4 +1,3 @@
-import type { Answer } from '@kursiva/core/contract';
 import { cardResultAppLink } from '@kursiva/core/contract/cardPayments';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +9,7 @@ import { markReadsStale } from '@/store/readCache';
 // Kept out of the route, so that neither a reload nor the return link opens the page again.
 const justStarted = new Set<string>();
 
-export const openPageOnArrival = ({ paymentId }: Answer<'startCardPayment'>) =>
-  void justStarted.add(paymentId);
+export const openPageOnArrival = (paymentId: string) => void justStarted.add(paymentId);
 
 /** Opens a new payment's 3D Secure page. The result opens it again, for as long as it lasts. */
 export function useSecurePage(paymentId: string): (() => Promise<void>) | undefined {

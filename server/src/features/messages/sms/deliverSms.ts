@@ -10,6 +10,8 @@ import type { SmsOutcome, SmsSender } from '../../../ports/sms';
 import { claimDueSms, type ClaimedSms } from './claimSms';
 
 const PATIENCE_MS = 30_000;
+/** A run then leaves the rest to the next sweep, so that a slow provider cannot fill the worker. */
+const LONGEST_RUN_MS = 45_000;
 const RETRY_AFTER_MS = 30 * MINUTE_MS;
 /** A claim this old belongs to a server that stopped while sending. */
 const ABANDONED_AFTER_MS = 5 * MINUTE_MS;
@@ -46,9 +48,13 @@ async function record({ db, clock }: Services, zone: Zone, sms: ClaimedSms, outc
 }
 
 /** Sends what is due at one institution. No connection is held while the provider works. */
-export async function deliverSms(services: Services, institutionId: string): Promise<void> {
+export async function deliverSms(
+  services: Services,
+  institutionId: string,
+  timeUp = AbortSignal.timeout(LONGEST_RUN_MS),
+): Promise<void> {
   const sender = services.sms;
-  while (sender) {
+  while (sender && !timeUp.aborted) {
     const { zone, batch } = await inInstitution(services, institutionId, async (context) => ({
       zone: context.zone,
       batch: await claimDueSms(context),
@@ -76,7 +82,8 @@ export async function deliverDueSms(services: Services): Promise<void> {
     .selectDistinct({ institutionId: smsMessages.institutionId })
     .from(smsMessages)
     .where(lte(smsMessages.nextTryAt, now));
-  await pMap(waiting, ({ institutionId }) => deliverSms(services, institutionId), {
+  const timeUp = AbortSignal.timeout(LONGEST_RUN_MS);
+  await pMap(waiting, ({ institutionId }) => deliverSms(services, institutionId, timeUp), {
     concurrency: 3,
     stopOnError: false,
   });

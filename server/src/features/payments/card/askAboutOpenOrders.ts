@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@kursiva/core/rules/dates';
 import { groupBy } from '@kursiva/core/rules/groupBy';
-import { and, eq, isNotNull, lte } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import pMap from 'p-map';
 import pTimeout from 'p-timeout';
 import type { Services } from '../../../context';
@@ -9,6 +9,8 @@ import { GATEWAY_PATIENCE, PAGE_LIFE_MS, type OrderRow } from './orders';
 import { recordResult } from './recordResult';
 
 const ASK_AGAIN_MS = 10 * MINUTE_MS;
+/** The sweep then moves on. Orders are taken in random order, so each gets its turn. */
+const LONGEST_RUN_MS = 20_000;
 
 /** Nothing if the gateway is down, or is no longer handed in. */
 async function query({ cardGateway, log }: Services, order: OrderRow) {
@@ -46,12 +48,15 @@ export async function askAboutOpenOrders(services: Services): Promise<void> {
   const open = await services.db
     .select()
     .from(cardOrders)
-    .where(lte(cardOrders.askAt, services.clock.now()));
+    .where(lte(cardOrders.askAt, services.clock.now()))
+    .orderBy(sql`random()`);
+  const timeUp = AbortSignal.timeout(LONGEST_RUN_MS);
   // By institution, so that one slow gateway does not keep the others' payments waiting.
   const lanes = { concurrency: 3, stopOnError: false };
   await pMap(
     groupBy(open, (order) => order.institutionId).values(),
-    (orders) => pMap(orders, (order) => askAbout(services, order), lanes),
+    (orders) =>
+      pMap(orders, (order) => (timeUp.aborted ? undefined : askAbout(services, order)), lanes),
     lanes,
   );
 }
