@@ -7,6 +7,7 @@ import { useBranchId } from '@/features/institution/useBranches';
 import { LessonRow } from '@/features/lessons/LessonRow';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
+import { TwoPanes } from '../layout';
 
 export function TodaysLessons({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
@@ -16,6 +17,8 @@ export function TodaysLessons({ dashboard }: { dashboard: Dashboard }) {
   const branchId = useBranchId();
   const cannotPlan = useDisabledReason('createLessons');
   const { items, total } = dashboard.lessonsToday;
+  const rows = items.map((lesson) => <LessonRow key={lesson.id} lesson={lesson} />);
+  const half = Math.ceil(rows.length / 2);
   const openCalendar = () => navigation.navigate('Calendar', { date: dashboard.today });
 
   return (
@@ -30,9 +33,7 @@ export function TodaysLessons({ dashboard }: { dashboard: Dashboard }) {
           onPress: () => navigation.navigate('LessonEditor', branchId ? { branchId } : undefined),
         }}
       />
-      {items.map((lesson) => (
-        <LessonRow key={lesson.id} lesson={lesson} />
-      ))}
+      {total > 0 && <TwoPanes first={rows.slice(0, half)} second={rows.slice(half)} />}
       {total > items.length && (
         <Button
           small

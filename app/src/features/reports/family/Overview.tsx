@@ -3,9 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, SectionHeader } from '@/components';
+import { space } from '@/constants/theme';
 import { BalanceCard } from '@/features/billing/BalanceCard';
 import { AttendanceCard } from '@/features/lessons/AttendanceCard';
 import { LessonRow } from '@/features/lessons/LessonRow';
+import { dotted } from '@/i18n/dotted';
 import { EmptySection } from '../EmptySection';
 import { TwoPanes } from '../layout';
 
@@ -20,16 +22,16 @@ function MakeupsOwed({ student }: OverviewProps) {
   const navigation = useNavigation();
   const { open, scheduled } = student.makeups;
   if (open + scheduled === 0) return null;
-  const states = [
+  const states = dotted(
     open > 0 && t('homes.family.makeupsOpen', { count: open }),
     scheduled > 0 && t('homes.family.makeupsScheduled', { count: scheduled }),
-  ];
+  );
   return (
     <Notice
       tone="warning"
       icon="repeat"
       title={t('homes.family.makeupsOwed', { count: open + scheduled })}
-      text={states.filter(Boolean).join(' · ')}
+      text={states}
       onPress={() => navigation.navigate('MakeupPool', { studentId: student.id })}
     />
   );
@@ -41,6 +43,7 @@ export function Overview({ student, children }: OverviewProps) {
   const navigation = useNavigation();
   return (
     <TwoPanes
+      gap={space.section}
       first={
         <>
           <BalanceCard studentId={student.id} balance={student.balance} />

@@ -17,7 +17,7 @@ export function ListExports({ filter }: { filter: Input<'getReport'> }) {
         value={wholeHistory}
         onChange={setWholeHistory}
       />
-      <Columns least={150}>
+      <Columns least={170}>
         {(['exportCharges', 'exportPayments'] as const).map((endpoint) => (
           <ExportButton
             key={endpoint}

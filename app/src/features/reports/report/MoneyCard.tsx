@@ -33,7 +33,7 @@ export function MoneyCard({ report }: { report: Report }) {
         title={t('reports.money')}
         note={month ? format.month(month.month) : t('reports.wholePeriod')}
       />
-      <Row wrap style={styles.totals}>
+      <View style={styles.totals}>
         {(['collected', 'due'] as const).map((series) => (
           <Stack key={series} accessible gap={0}>
             <Row gap={6}>
@@ -47,7 +47,7 @@ export function MoneyCard({ report }: { report: Report }) {
             </Text>
           </Stack>
         ))}
-      </Row>
+      </View>
       <MonthBars months={months} chosen={month?.month} onChoose={setChosen} />
       <Divider />
       <Disclosure label={t('reports.monthByMonth')} open={showsTable} onChange={setShowsTable} />
@@ -57,6 +57,6 @@ export function MoneyCard({ report }: { report: Report }) {
 }
 
 const styles = StyleSheet.create({
-  totals: { columnGap: space.gutter, rowGap: space.tight },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.gutter, rowGap: space.tight },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

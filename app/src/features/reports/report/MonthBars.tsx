@@ -1,18 +1,19 @@
 import type { MonthFigures } from '@kursiva/core/contract/reports';
 import type { LocalMonth } from '@kursiva/core/rules/dates';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Row, Text, Touchable } from '@/components';
 import { colors, radius, sizes, space, typography } from '@/constants/theme';
 import { useFormat } from '@/i18n/useFormat';
-import { axisTopKurus, inLargeUnits } from './axis';
+import { axisTopKurus, inLargeUnits, LABEL_WIDTH, monthsToName } from './axis';
 import { useMonthSpoken } from './useMonthSpoken';
 
 export const BAR_COLORS = { collected: colors.ink, due: colors.muted };
 
 const PLOT_HEIGHT = 144;
 const LEAST_BAR_HEIGHT = 3;
+const WIDEST_BAR = 24;
 
 interface MonthBarsProps {
   months: MonthFigures[];
@@ -20,12 +21,18 @@ interface MonthBarsProps {
   onChoose: (month: LocalMonth | undefined) => void;
 }
 
-/** A long period scrolls sideways past the axis, and opens at its latest month. */
+/** The whole period always fits. Where months get too narrow to name each, they cannot be tapped. */
 export function MonthBars({ months, chosen, onChoose }: MonthBarsProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const spoken = useMonthSpoken();
-  const scroller = useRef<ScrollView>(null);
+  const [plotWidth, setPlotWidth] = useState(0);
+  const monthWidth = plotWidth / months.length;
+  const named = monthsToName(
+    months.map(({ month }) => month),
+    monthWidth,
+  );
+  const namesYears = months.length > 6;
   const top = axisTopKurus(
     Math.max(...months.flatMap((month) => [month.dueKurus, month.collectedKurus])),
   );
@@ -37,13 +44,32 @@ export function MonthBars({ months, chosen, onChoose }: MonthBarsProps) {
     return unit ? t(`reports.${unit}`, { value: written }) : written;
   }
 
-  const bar = (kurus: number, backgroundColor: string) => [
-    styles.bar,
-    {
-      backgroundColor,
-      height: kurus > 0 ? Math.max(LEAST_BAR_HEIGHT, (kurus / top) * PLOT_HEIGHT) : 0,
-    },
-  ];
+  const bar = (kurus: number, backgroundColor: string) => ({
+    backgroundColor,
+    width: Math.min(monthWidth * 0.36, WIDEST_BAR),
+    height: kurus > 0 ? Math.max(LEAST_BAR_HEIGHT, (kurus / top) * PLOT_HEIGHT) : 0,
+  });
+
+  const column = ({ month, dueKurus, collectedKurus }: MonthFigures) => (
+    <>
+      <Row align="flex-end" gap={Math.min(Math.floor(monthWidth / 14), 3)} style={styles.pair}>
+        <View style={[styles.bar, bar(dueKurus, BAR_COLORS.due)]} />
+        <View style={[styles.bar, bar(collectedKurus, BAR_COLORS.collected)]} />
+      </Row>
+      {named.includes(month) && (
+        <View style={styles.name}>
+          <Text variant="label" allowFontScaling={false}>
+            {format.monthShort(month)}
+          </Text>
+          {namesYears && (month === named[0] || month.endsWith('-01')) && (
+            <Text variant="caption" tone="secondary" allowFontScaling={false}>
+              {month.slice(0, 4)}
+            </Text>
+          )}
+        </View>
+      )}
+    </>
+  );
 
   return (
     <Row align="flex-start" gap={space.tight}>
@@ -54,84 +80,64 @@ export function MonthBars({ months, chosen, onChoose }: MonthBarsProps) {
           </Text>
         ))}
       </View>
-      <View style={styles.plot}>
+      <View
+        style={styles.plot}
+        onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
+      >
         <View style={styles.rules}>
           {ticks.map((kurus) => (
             <View key={kurus} style={styles.rule} />
           ))}
         </View>
-        <ScrollView
-          ref={scroller}
-          horizontal
-          contentContainerStyle={styles.months}
-          onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
-        >
-          {months.map((figures, index) => {
-            const { month } = figures;
-            const namesYear = months.length > 6 && (index === 0 || month.endsWith('-01'));
-            return (
-              <Touchable
-                key={month}
-                aria-label={spoken(figures)}
-                onPress={() => onChoose(month === chosen ? undefined : month)}
-                style={[styles.month, month === chosen && styles.chosen]}
-              >
-                <View style={styles.pair}>
-                  <View style={bar(figures.dueKurus, BAR_COLORS.due)} />
-                  <View style={bar(figures.collectedKurus, BAR_COLORS.collected)} />
-                </View>
-                <Text variant="label">{format.monthShort(month)}</Text>
-                {namesYear && (
-                  <Text variant="caption" tone="secondary">
-                    {month.slice(0, 4)}
-                  </Text>
-                )}
-              </Touchable>
-            );
-          })}
-        </ScrollView>
+        {months.map((figures) => {
+          const isChosen = figures.month === chosen;
+          const shared = {
+            'aria-label': spoken(figures),
+            style: [styles.month, isChosen && styles.chosen],
+            children: column(figures),
+          };
+          return monthWidth < LABEL_WIDTH ? (
+            <View key={figures.month} accessible role="img" {...shared} />
+          ) : (
+            <Touchable
+              key={figures.month}
+              onPress={() => onChoose(isChosen ? undefined : figures.month)}
+              {...shared}
+            />
+          );
+        })}
       </View>
     </Row>
   );
 }
 
-const HALF_LABEL = typography.caption.lineHeight / 2;
+const HALF_TICK = typography.caption.lineHeight / 2;
 
 const styles = StyleSheet.create({
   axis: {
-    height: PLOT_HEIGHT + 2 * HALF_LABEL,
+    height: PLOT_HEIGHT + 2 * HALF_TICK,
     justifyContent: 'space-between',
     alignItems: 'flex-end',
   },
-  plot: { flex: 1 },
+  plot: { flex: 1, flexDirection: 'row', minHeight: PLOT_HEIGHT + 34 },
   rules: {
     position: 'absolute',
-    top: HALF_LABEL,
+    top: HALF_TICK,
     left: 0,
     right: 0,
     height: PLOT_HEIGHT + 1,
     justifyContent: 'space-between',
   },
   rule: { height: 1, backgroundColor: colors.rule },
-  months: { flexGrow: 1 },
   month: {
-    flexGrow: 1,
-    minWidth: sizes.target,
+    flex: 1,
     alignItems: 'center',
-    paddingTop: HALF_LABEL,
+    paddingTop: HALF_TICK,
     paddingBottom: space.tight,
     borderRadius: radius.box,
   },
   chosen: { backgroundColor: colors.page },
-  pair: {
-    height: PLOT_HEIGHT,
-    alignSelf: 'stretch',
-    marginBottom: space.tight,
-    paddingHorizontal: 6,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    gap: 3,
-  },
-  bar: { flex: 1, maxWidth: 24, borderTopLeftRadius: radius.tag, borderTopRightRadius: radius.tag },
+  pair: { height: PLOT_HEIGHT },
+  bar: { borderTopLeftRadius: radius.tag, borderTopRightRadius: radius.tag },
+  name: { width: sizes.target, marginTop: space.tight, alignItems: 'center' },
 });

@@ -2,7 +2,7 @@ import { lastMonths } from '@kursiva/core/rules/reportPeriod';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/api/useRead';
-import { Screen, Skeleton, useIsWide } from '@/components';
+import { ChipRow, Screen, Skeleton, useIsWide } from '@/components';
 import { Loaded } from '@/components/data';
 import { BranchFilter } from '@/features/institution/BranchFilter';
 import { useBranchId } from '@/features/institution/useBranches';
@@ -14,7 +14,7 @@ import { AttendanceRate } from './AttendanceRate';
 import { ExportButton } from './ExportButton';
 import { ListExports } from './ListExports';
 import { MoneyCard } from './MoneyCard';
-import { PeriodChips } from './PeriodChips';
+import { PeriodFilter, type PeriodChoice } from './PeriodFilter';
 import { TeacherBars } from './TeacherBars';
 
 export function ReportsScreen() {
@@ -22,8 +22,11 @@ export function ReportsScreen() {
   const format = useFormat();
   const isWide = useIsWide();
   const { today } = useNow();
-  const [period, setPeriod] = useState(() => lastMonths(6, today));
-  const filter = { ...period, branchId: useBranchId() };
+  const [period, setPeriod] = useState<PeriodChoice>({
+    name: 'sixMonths',
+    ...lastMonths(6, today),
+  });
+  const filter = { from: period.from, to: period.to, branchId: useBranchId() };
   const read = useRead('getReport', filter);
   const exportButton = (
     <ExportButton
@@ -39,18 +42,16 @@ export function ReportsScreen() {
       back={useShowsBack()}
       title={t('reports.title')}
       subtitle={format.monthRange(period.from, period.to)}
-      actions={
-        <>
-          <BranchFilter />
-          {isWide && exportButton}
-        </>
-      }
+      actions={isWide && exportButton}
       footer={!isWide && exportButton}
       fullWidth={isWide}
       onRefresh={read.refresh}
       refreshing={read.refreshing}
     >
-      <PeriodChips period={period} onChange={setPeriod} />
+      <ChipRow>
+        <BranchFilter />
+        <PeriodFilter chosen={period} onChange={setPeriod} />
+      </ChipRow>
       <Loaded read={read} skeleton={<Skeleton rows={3} height={180} />}>
         {(report) => (
           <TwoPanes

@@ -1,8 +1,10 @@
 import type { Report } from '@kursiva/core/contract/reports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Card, Divider, ProgressBar, Row, Stack, Text } from '@/components';
 import { colors, space } from '@/constants/theme';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { Disclosure } from '../Disclosure';
 import { CardTitle } from '../CardTitle';
@@ -23,25 +25,25 @@ export function TeacherBars({ teachers }: Pick<Report, 'teachers'>) {
       />
       {teachers.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map((teacher) => {
         const { id, name, done, minutesDone, cancelled } = teacher;
-        const details = [
+        const details = dotted(
           minutesDone > 0 && format.hours(minutesDone),
           cancelled > 0 && t('reports.cancelled', { value: format.count(cancelled) }),
-        ].filter(Boolean);
+        );
         return (
           <Stack
             key={id}
             role="group"
             accessible
-            aria-label={[name, t('common.lessons', { count: done }), ...details].join(', ')}
+            aria-label={dotted(name, t('common.lessons', { count: done }), details)}
             gap={space.tight}
           >
             <Row align="flex-end">
-              <Row wrap grow align="baseline" gap={0} style={{ columnGap: space.small }}>
+              <View style={styles.name}>
                 <Text variant="medium">{name}</Text>
                 <Text variant="caption" tone="secondary">
-                  {details.join(' · ')}
+                  {details}
                 </Text>
-              </Row>
+              </View>
               <Text variant="strong" tabular>
                 {format.count(done)}
               </Text>
@@ -63,3 +65,13 @@ export function TeacherBars({ teachers }: Pick<Report, 'teachers'>) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  name: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.small,
+  },
+});

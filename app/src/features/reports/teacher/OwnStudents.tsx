@@ -1,10 +1,9 @@
 import type { TeacherHome } from '@kursiva/core/contract/homes';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Chip, Row, SectionHeader } from '@/components';
-import { space } from '@/constants/theme';
+import { Chip, SectionHeader } from '@/components';
 import { EmptySection } from '../EmptySection';
+import { ChipCloud } from '../layout';
 
 export function OwnStudents({ students }: Pick<TeacherHome, 'students'>) {
   const { t } = useTranslation();
@@ -18,7 +17,7 @@ export function OwnStudents({ students }: Pick<TeacherHome, 'students'>) {
       {students.length === 0 ? (
         <EmptySection text={t('homes.teacher.noStudents')} />
       ) : (
-        <Row wrap gap={0} style={styles.names}>
+        <ChipCloud>
           {students.map(({ id, name }) => (
             <Chip
               key={id}
@@ -26,12 +25,8 @@ export function OwnStudents({ students }: Pick<TeacherHome, 'students'>) {
               onPress={() => navigation.navigate('StudentFile', { studentId: id })}
             />
           ))}
-        </Row>
+        </ChipCloud>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  names: { columnGap: space.small },
-});

@@ -7,7 +7,7 @@ import { LessonRow } from '@/features/lessons/LessonRow';
 import { useNow } from '@/store/clock';
 import { EmptySection } from '../EmptySection';
 import { CardPair } from '../layout';
-import { UnmarkedCard } from '../UnmarkedCard';
+import { unmarkedLessons } from '../unmarkedLessons';
 
 /** Today's lessons, and what still waits from earlier days. */
 export function TeacherDay({ home }: { home: TeacherHome }) {
@@ -15,6 +15,7 @@ export function TeacherDay({ home }: { home: TeacherHome }) {
   const navigation = useNavigation();
   const { today } = useNow();
   const { toPropose, proposed } = home.makeups;
+  const unmarked = home.unmarked.total;
   const todays = home.lessons.filter(({ start }) => dateOf(start) === today);
   const leftUnmarked = home.unmarked.items.filter(({ start }) => dateOf(start) < today);
 
@@ -26,7 +27,14 @@ export function TeacherDay({ home }: { home: TeacherHome }) {
   return (
     <>
       <CardPair>
-        <UnmarkedCard count={home.unmarked.total} />
+        <StatCard
+          icon={unmarked > 0 ? 'time' : 'checkmark-done'}
+          tone={unmarked > 0 ? 'warning' : 'accent'}
+          label={t('homes.unmarked')}
+          value={unmarkedLessons(t, unmarked)}
+          note={t(unmarked > 0 ? 'homes.unmarkedNote' : 'homes.allMarked')}
+          onPress={() => navigation.navigate('UnmarkedLessons')}
+        />
         <StatCard
           icon="repeat"
           tone={toPropose > 0 ? 'warning' : 'accent'}

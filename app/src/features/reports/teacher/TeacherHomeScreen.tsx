@@ -1,4 +1,5 @@
 import { useRead } from '@/api/useRead';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 import { HomeScreen } from '../HomeScreen';
@@ -16,6 +17,7 @@ export function TeacherHomeScreen() {
     <HomeScreen read={read} subtitle={format.day(today)}>
       {(home) => (
         <TwoPanes
+          gap={space.section}
           first={
             <>
               <NextLessonCard lessons={home.lessons} />

@@ -3,20 +3,19 @@ import { checkInput } from '@kursiva/core/contract/refusal';
 import { monthsOf, type Period } from '@kursiva/core/rules/reportPeriod';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Columns, SelectField, Sheet } from '@/components';
+import { Button, Columns, SelectField } from '@/components';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 
 const YEARS_AHEAD = 1;
 const YEARS_OFFERED = 12;
 
-interface PeriodSheetProps {
+interface CustomPeriodProps {
   period: Period;
   onChoose: (period: Period) => void;
-  onClose: () => void;
 }
 
-export function PeriodSheet({ period, onChoose, onClose }: PeriodSheetProps) {
+export function CustomPeriod({ period, onChoose }: CustomPeriodProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const latestYear = Number(useNow().today.slice(0, 4)) + YEARS_AHEAD;
@@ -26,7 +25,7 @@ export function PeriodSheet({ period, onChoose, onClose }: PeriodSheetProps) {
   const refusal = 'fields' in checked ? checked.fields.to : undefined;
 
   return (
-    <Sheet title={t('reports.choosePeriod')} onClose={onClose}>
+    <>
       {(['from', 'to'] as const).map((end) => {
         const [year, month] = draft[end].split('-');
         const field = {
@@ -56,6 +55,6 @@ export function PeriodSheet({ period, onChoose, onClose }: PeriodSheetProps) {
         disabledReason={refusal && format.refusal(refusal)}
         onPress={() => onChoose(draft)}
       />
-    </Sheet>
+    </>
   );
 }
