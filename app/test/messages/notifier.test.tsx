@@ -13,6 +13,7 @@ const notification = (kind: string) => ({
   subjectName: 'İpek Işık',
   start: '2027-01-08T17:00:00+03:00',
   createdAt: '2027-01-04T09:00:00+03:00',
+  amountKurus: null,
   read: false,
 });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Row, Stack, Text, type IconName } from '@/components';
 import { colors, space, tones, type Tone } from '@/constants/theme';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 
@@ -34,14 +35,12 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
 
   const title = t(`messages.kinds.${kind}`, { count });
   const when = start && `${format.relativeDay(start, today)} ${format.time(start)}`;
-  const details = [
+  const details = dotted(
     subjectName,
     when && (count > 1 ? t('messages.startingWith', { when }) : when),
-    amountKurus && format.money(amountKurus),
+    amountKurus !== null && format.money(amountKurus),
     dueDate && t('messages.dueOn', { date: format.shortDate(dueDate, today) }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   const received = format.relativeDateTime(createdAt, today);
 
   return (
