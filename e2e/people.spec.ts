@@ -70,14 +70,16 @@ test('acceptance 12: after the trial a new lesson is refused and "Trial ended" i
   open,
 }) => {
   const [teacher, student] = [await school.addTeacher(), await school.addStudent()];
-  const checked = page.waitForResponse('**/lessons/check');
   await open(
     school.owner,
     `/lessons/edit?teacherId=${teacher.id}&studentId=${student.id}&start=2027-03-15T10:00`,
   );
-  await checked;
 
-  server.clock.advance(61 * DAY_MS);
+  // The trial ends as the save is on its way. Any sooner, and the app would not send it.
+  await page.route('**/api/lessons', (route) => {
+    server.clock.advance(61 * DAY_MS);
+    return route.fallback();
+  });
   const saved = page.waitForResponse('**/api/lessons');
   await button(page, 'Save lesson').click();
   expect(await (await saved).json()).toMatchObject({ code: 'trial_ended' });
@@ -242,5 +244,6 @@ test('a student leaves after a preview, comes back, and is deleted', async ({
   await expect(shown(page, /Left unpaid: ₺333,34/)).toBeVisible();
   await confirmWith(page, 'Delete');
   await expect(heading(page, 'Students')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('İpek');
   expect(await owner.refusal('getStudent', { id: studentId })).toMatchObject({ code: 'not_found' });
 });

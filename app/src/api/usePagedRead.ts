@@ -19,6 +19,8 @@ interface PagedOptions extends ReadOptions {
 
 /** `data` is the first page's answer, with the items of every page loaded so far. */
 export interface PagedRead<Data> extends Read<Data> {
+  /** Changes with the input, and so tells one list from another. */
+  listKey: string | undefined;
   loadMore: () => void;
   loadingMore: boolean;
 }
@@ -85,5 +87,5 @@ export function usePagedRead<Name extends PagedEndpointName>(
     void query.askMore(cursor).then(() => setLoadingMore(false));
   }
 
-  return { ...read, loadMore, loadingMore };
+  return { ...read, listKey: query?.key, loadMore, loadingMore };
 }

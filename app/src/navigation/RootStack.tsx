@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '@/components';
 import { membershipOf, useSession } from '@/store/session';
+import { CrashBoundary } from './CrashBoundary';
 import { firstScreenOf } from './linking';
 import { RoleTabs } from './RoleTabs';
 import type { StackRoutes } from './routes';
@@ -31,7 +32,9 @@ export function RootStack() {
       screenLayout={({ route, children }) => (
         <View style={styles.row}>
           {hasSidebar && route.name !== 'Tabs' && <Sidebar />}
-          <View style={styles.screen}>{children}</View>
+          <View style={styles.screen}>
+            <CrashBoundary back={route.name !== firstScreenOf(visitor)}>{children}</CrashBoundary>
+          </View>
         </View>
       )}
     >

@@ -17,33 +17,34 @@ interface Clock {
   skewMs: number;
   /** How far the institution's wall clock is ahead of UTC. */
   offsetMs: number;
-  /** The server's time at the last tick. */
-  nowMs: number;
 }
 
 export const useClock = create<Clock>()(
-  persist(() => ({ skewMs: 0, offsetMs: ISTANBUL_OFFSET_MS, nowMs: Date.now() }), {
+  persist(() => ({ skewMs: 0, offsetMs: ISTANBUL_OFFSET_MS }), {
     name: 'kursiva.clock',
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ skewMs, offsetMs }) => ({ skewMs, offsetMs }),
     skipHydration: true,
   }),
 );
 
+/** The server's time at the last tick. It stands apart, so that ticking writes nothing to disk. */
+export const useTick = create(() => ({ nowMs: Date.now() }));
+
 /** The server's time at this moment, also offline. For event handlers; screens use `useNow`. */
 export const serverNow = (): Date => new Date(Date.now() + useClock.getState().skewMs);
 
-export const tickClock = () => void useClock.setState({ nowMs: serverNow().getTime() });
+export const tickClock = () => void useTick.setState({ nowMs: serverNow().getTime() });
 
 export function setClock(serverTime: Moment): void {
   const nowMs = Date.parse(serverTime);
   const wallClockMs = Date.parse(serverTime.replace(/[+-]\d\d:\d\d$/, 'Z'));
-  useClock.setState({ nowMs, skewMs: nowMs - Date.now(), offsetMs: wallClockMs - nowMs });
+  useClock.setState({ skewMs: nowMs - Date.now(), offsetMs: wallClockMs - nowMs });
+  tickClock();
 }
 
 /** The institution's wall clock and the server's instant, to the minute. */
 export function useNow(): { now: LocalDateTime; today: LocalDate; instant: Date } {
-  const minuteMs = useClock(({ nowMs }) => nowMs - (nowMs % MINUTE_MS));
+  const minuteMs = useTick(({ nowMs }) => nowMs - (nowMs % MINUTE_MS));
   const offsetMs = useClock((clock) => clock.offsetMs);
   const now = wallClockOf(new Date(minuteMs + offsetMs).toISOString());
   return { now, today: dateOf(now), instant: new Date(minuteMs) };

@@ -47,9 +47,7 @@ export async function endSession(): Promise<void> {
 }
 
 export function setAccount(account: Account): void {
-  useSession.setState((session) =>
-    session.account?.user.id === account.user.id ? { account } : {},
-  );
+  useSession.setState((session) => (session.token ? { account } : {}));
 }
 
 export const chooseMembership = (membershipId: string) =>

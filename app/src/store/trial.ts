@@ -1,11 +1,11 @@
 import { trialDaysLeft } from '@kursiva/core/rules/trial';
-import { useClock } from './clock';
+import { useTick } from './clock';
 import { membershipOf, useSession } from './session';
 
 /** 0 once the trial has ended, and undefined where there is no trial. */
 export function useTrialDaysLeft(): number | undefined {
   const institution = useSession((session) => membershipOf(session)?.institution);
-  return useClock(({ nowMs }) => {
+  return useTick(({ nowMs }) => {
     if (!institution || institution.status === 'active') return undefined;
     if (institution.status === 'expired') return 0;
     return trialDaysLeft(new Date(institution.trialEndsAt), new Date(nowMs));

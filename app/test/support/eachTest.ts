@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { i18n } from '@/i18n';
-import { useClock } from '@/store/clock';
+import { tickClock, useClock } from '@/store/clock';
 import { setOffline } from '@/store/connection';
 import { usePreferences } from '@/store/preferences';
 import { forgetReadsWhere, markReadsStale } from '@/store/readCache';
@@ -17,6 +17,7 @@ beforeEach(async () => {
   forgetReadsWhere(() => true);
   markReadsStale();
   useClock.setState(useClock.getInitialState());
+  tickClock();
   usePreferences.setState(usePreferences.getInitialState());
   await i18n.changeLanguage('en');
   await AsyncStorage.clear();

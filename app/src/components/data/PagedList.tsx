@@ -1,7 +1,7 @@
 import type { Page } from '@kursiva/core/contract/fields';
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedRead } from '@/api/usePagedRead';
 import { EmptyState, Skeleton, Stack, type EmptyStateProps } from '@/components';
@@ -22,8 +22,14 @@ interface PagedListProps<Item> {
 export function PagedList<Item>({ read, renderItem, keyOf, header, empty }: PagedListProps<Item>) {
   // A list that is out of sight has no height in a browser, and would load every page.
   const focused = useIsFocused();
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    list.current?.scrollToTop({ animated: false });
+  }, [read.listKey]);
+
   return (
     <FlashList
+      ref={list}
       data={read.data?.items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}

@@ -1,6 +1,8 @@
-import { openURL } from 'expo-linking';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { refreshAccount } from '@/api/client';
 import { Notice } from '@/components';
+import { writeTo } from '@/components/writeTo';
 import { useFormat } from '@/i18n/useFormat';
 import { useOffline } from '@/store/connection';
 import { useSession } from '@/store/session';
@@ -13,16 +15,22 @@ export function StatusBanners() {
   const offline = useOffline();
   const trialEnded = useTrialEnded();
   const contactEmail = useSession((session) => session.account?.service.contactEmail);
+
+  // The operator may have extended the trial since the account was last read.
+  useEffect(() => {
+    if (trialEnded) void refreshAccount();
+  }, [trialEnded]);
+
   return (
     <>
       {offline && <Notice tone="warning" icon="cloud-offline" title={t('common.offline')} />}
-      {trialEnded && (
+      {trialEnded && contactEmail !== undefined && (
         <Notice
           tone="warning"
           icon="lock-closed"
           title={format.refusal({ code: 'trial_ended' })}
           text={`${t('common.readOnly')} · ${contactEmail}`}
-          onPress={() => openURL(`mailto:${contactEmail}`)}
+          onPress={() => writeTo(contactEmail)}
         />
       )}
     </>

@@ -1,8 +1,9 @@
 import { LANGUAGES } from '@kursiva/core/rules/language';
 import { useTranslation } from 'react-i18next';
-import { Card, KeyValue, toast } from '@/components';
+import { Card, KeyValue, ListRow, toast } from '@/components';
 import { TrialBanner } from '@/components/data';
 import { FormScreen, FormSelect, FormText, useEndpointForm } from '@/components/form';
+import { writeTo } from '@/components/writeTo';
 import { useFormat } from '@/i18n/useFormat';
 import type { ScreenProps } from '@/navigation/routes';
 import { enterMembership, useAccount, useMembership } from '@/store/session';
@@ -47,8 +48,13 @@ export function InstitutionDetailsScreen({ navigation }: ScreenProps<'Institutio
         {status !== 'active' && (
           <KeyValue label={t('institution.trialEnd')} value={format.dateLong(trialEndsAt)} />
         )}
-        <KeyValue label={t('institution.support')} value={service.contactEmail} />
       </Card>
+      <ListRow
+        icon="mail-outline"
+        title={t('institution.support')}
+        subtitle={service.contactEmail}
+        onPress={() => writeTo(service.contactEmail)}
+      />
     </FormScreen>
   );
 }

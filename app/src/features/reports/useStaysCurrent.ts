@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@kursiva/core/rules/dates';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useClock } from '@/store/clock';
+import { useTick } from '@/store/clock';
 import { markReadsStale } from '@/store/readCache';
 
 const spellOf = ({ nowMs }: { nowMs: number }) => Math.floor(nowMs / (5 * MINUTE_MS));
@@ -12,7 +12,7 @@ export function useStaysCurrent(): void {
   useEffect(() => {
     if (!focused) return;
     // A tick, as opposed to the clock being set by an answer, leaves the skew as it was.
-    return useClock.subscribe((clock, before) => {
+    return useTick.subscribe((clock, before) => {
       if (clock.skewMs === before.skewMs && spellOf(clock) !== spellOf(before)) markReadsStale();
     });
   }, [focused]);

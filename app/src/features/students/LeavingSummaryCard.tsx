@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Card, Divider, KeyValue } from '@/components';
 import { useFormat } from '@/i18n/useFormat';
 
-export function LeavingSummaryCard({ summary }: { summary: LeavingSummary }) {
+interface LeavingSummaryCardProps {
+  summary: LeavingSummary;
+  /** How many are erased, where the student is deleted too. */
+  documents?: number;
+}
+
+export function LeavingSummaryCard({ summary, documents }: LeavingSummaryCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -15,6 +21,9 @@ export function LeavingSummaryCard({ summary }: { summary: LeavingSummary }) {
       <KeyValue label={t('students.leaving.groups')} value={summary.groupsLeft.join(', ') || '0'} />
       <KeyValue label={t('students.leaving.plans')} value={format.count(summary.plansEnded)} />
       <KeyValue label={t('students.leaving.makeups')} value={format.count(summary.makeupsClosed)} />
+      {documents !== undefined && (
+        <KeyValue label={t('students.deleting.documents')} value={format.count(documents)} />
+      )}
       <Divider />
       <KeyValue
         label={t('students.leaving.arrears')}

@@ -12,7 +12,7 @@ type TabName = keyof StudentFileRoutes;
 
 const Tabs = createBottomTabNavigator<StudentFileRoutes>();
 
-const CONTENTS: Partial<Record<TabName, ComponentType<{ student: Student }>>> = fileTabs;
+const CONTENTS: Record<TabName, ComponentType<{ student: Student }>> = fileTabs;
 
 const TEACHER_TABS: TabName[] = ['StudentLessons', 'StudentAttendance', 'StudentParents'];
 const STAFF_TABS: TabName[] = [
@@ -34,11 +34,9 @@ export function StudentFileTabs({ student }: { student: Student }) {
       {(isStaff(role) ? STAFF_TABS : TEACHER_TABS).map((name) => {
         const Content = CONTENTS[name];
         return (
-          Content && (
-            <Tabs.Screen key={name} name={name} options={{ title: t(`students.tabs.${name}`) }}>
-              {() => <Content student={student} />}
-            </Tabs.Screen>
-          )
+          <Tabs.Screen key={name} name={name} options={{ title: t(`students.tabs.${name}`) }}>
+            {() => <Content student={student} />}
+          </Tabs.Screen>
         );
       })}
     </Tabs.Navigator>

@@ -2,7 +2,8 @@ import type { LeavingSummary } from '@kursiva/core/contract/students';
 import { formatMoney } from '@kursiva/core/rules/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRead } from '@/api/useRead';
+import { usePagedRead } from '@/api/usePagedRead';
+import { skip, useRead } from '@/api/useRead';
 import { useWrite } from '@/api/useWrite';
 import {
   Button,
@@ -16,6 +17,7 @@ import {
 } from '@/components';
 import { Loaded } from '@/components/data';
 import type { ScreenProps } from '@/navigation/routes';
+import { forgetReadsWhere } from '@/store/readCache';
 import { LeavingSummaryCard } from './LeavingSummaryCard';
 
 const INSTALMENT_CHOICES = ['keep', 'void'] as const;
@@ -27,6 +29,10 @@ export function StudentLeavingScreen({ route, navigation }: ScreenProps<'Student
   const texts = erase ? 'students.deleting' : 'students.leaving';
   const name = useRead('getStudent', { id }).data?.name;
   const preview = useRead('previewLeaving', { id }, { persist: false });
+  const documents = usePagedRead('listDocuments', erase ? { id } : skip, {
+    all: true,
+    persist: false,
+  }).data?.items.length;
   const { send, ...state } = useWrite(erase ? 'deleteStudent' : 'letStudentLeave');
   const [instalmentsNotDue, setInstalmentsNotDue] = useState<'keep' | 'void'>('keep');
 
@@ -51,8 +57,10 @@ export function StudentLeavingScreen({ route, navigation }: ScreenProps<'Student
     if (!preview.data || (erase && !(await confirmErasure(preview.data)))) return;
     if (!(await send({ id, instalmentsNotDue }))) return;
     toast(t(`${texts}.done`));
-    if (erase) navigation.navigate('Students');
-    else navigation.goBack();
+    if (!erase) return navigation.goBack();
+    // Any answer saved on this device may hold the erased name.
+    forgetReadsWhere(() => true);
+    navigation.navigate('Students');
   }
 
   return (
@@ -75,7 +83,7 @@ export function StudentLeavingScreen({ route, navigation }: ScreenProps<'Student
       <Loaded read={preview}>
         {(summary) => (
           <>
-            <LeavingSummaryCard summary={summary} />
+            <LeavingSummaryCard summary={summary} documents={documents} />
             {summary.instalmentsNotDue > 0 && (
               <Field
                 label={t('students.leaving.instalments', {

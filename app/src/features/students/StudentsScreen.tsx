@@ -1,6 +1,7 @@
 import { isStaff } from '@kursiva/core/contract/endpoint';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePagedRead } from '@/api/usePagedRead';
 import { useDisabledReason } from '@/api/useWrite';
 import {
@@ -9,11 +10,14 @@ import {
   ChipRow,
   IconButton,
   ListRow,
+  Row,
   Screen,
   SearchField,
+  Stack,
   type EmptyStateProps,
 } from '@/components';
 import { PagedList } from '@/components/data';
+import { space } from '@/constants/theme';
 import { BranchFilter } from '@/features/institution/BranchFilter';
 import { useBranchId } from '@/features/institution/useBranches';
 import { useFormat } from '@/i18n/useFormat';
@@ -59,37 +63,35 @@ export function StudentsScreen({ navigation }: ScreenProps<'Students'>) {
       subtitle={
         count === undefined ? ' ' : t('students.total', { count, total: format.count(count) })
       }
-      actions={
-        manages && (
-          <>
-            <BranchFilter />
-            <IconButton variant="primary" icon="add" label={t('students.new')} onPress={add} />
-          </>
-        )
-      }
+      actions={manages && <BranchFilter />}
     >
+      <Row gap={space.small} style={styles.search}>
+        <Stack grow>
+          <SearchField value={search} onChange={setSearch} placeholder={t('students.search')} />
+        </Stack>
+        {manages && (
+          <IconButton variant="primary" icon="add" label={t('students.new')} onPress={add} />
+        )}
+      </Row>
       <PagedList
         read={students}
         keyOf={({ id }) => id}
         empty={emptyState()}
         header={
-          <>
-            <SearchField value={search} onChange={setSearch} placeholder={t('students.search')} />
-            {manages && (
-              <ChipRow>
-                <Chip
-                  label={t('students.enrolled')}
-                  selected={active}
-                  onPress={() => setActive(true)}
-                />
-                <Chip
-                  label={t('students.thoseWhoLeft')}
-                  selected={!active}
-                  onPress={() => setActive(false)}
-                />
-              </ChipRow>
-            )}
-          </>
+          manages && (
+            <ChipRow>
+              <Chip
+                label={t('students.enrolled')}
+                selected={active}
+                onPress={() => setActive(true)}
+              />
+              <Chip
+                label={t('students.thoseWhoLeft')}
+                selected={!active}
+                onPress={() => setActive(false)}
+              />
+            </ChipRow>
+          )
         }
         renderItem={(student) => (
           <ListRow
@@ -104,3 +106,7 @@ export function StudentsScreen({ navigation }: ScreenProps<'Students'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.gutter },
+});

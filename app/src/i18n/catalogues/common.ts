@@ -56,6 +56,8 @@ export const en = {
   trialDaysLeft_other: 'Trial: {{count}} days left',
   readOnly: 'Read-only',
   call: 'Call {{name}}',
+  cannotMail: 'This device has no mail app. Write to {{address}}.',
+  crashed: 'This screen could not be shown.',
   cannotCall: 'This device cannot make calls.',
 };
 
@@ -117,5 +119,7 @@ export const tr: typeof en = {
   trialDaysLeft_other: 'Deneme süresi: {{count}} gün kaldı',
   readOnly: 'Salt okunur',
   call: 'Ara: {{name}}',
+  cannotMail: 'Bu cihazda e-posta uygulaması yok. Adresimiz: {{address}}',
+  crashed: 'Bu ekran gösterilemedi.',
   cannotCall: 'Bu cihaz arama yapamıyor.',
 };

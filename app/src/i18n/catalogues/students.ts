@@ -54,6 +54,7 @@ export const en = {
     notice: 'This cannot be undone',
     noticeDetail:
       'Their personal details and documents are erased, and so are parents with no other child here. Attendance and payments stay in the totals under “Deleted student”.',
+    documents: 'Documents erased',
     question: 'Delete this student for good?',
     numbers:
       'Their name and documents are erased. Future lessons removed: {{lessons}}. Left unpaid: {{owed}}.',
@@ -143,6 +144,7 @@ export const tr: typeof en = {
     notice: 'Bu işlem geri alınamaz',
     noticeDetail:
       'Kişisel bilgileri, belgeleri ve kurumda başka çocuğu olmayan velileri silinir. Yoklama ve ödemeleri toplamlarda “Silinmiş öğrenci” adıyla kalır.',
+    documents: 'Silinecek belgeler',
     question: 'Öğrenci kalıcı olarak silinsin mi?',
     numbers: 'Adı ve belgeleri silinir. Kaldırılacak ders: {{lessons}}. Ödenmemiş kalan: {{owed}}.',
     done: 'Öğrenci silindi',

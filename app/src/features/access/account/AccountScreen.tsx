@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Divider, Icon, ListRow, Screen, SectionHeader, Tag } from '@/components';
+import { dotted } from '@/i18n/dotted';
 import type { ScreenProps } from '@/navigation/routes';
 import { useShowsBack } from '@/navigation/useShowsBack';
 import { chooseMembership, membershipOf, useAccount, useSession } from '@/store/session';
@@ -34,7 +35,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
         <ListRow
           key={id}
           title={institution.name}
-          subtitle={[t(`common.roles.${role}`), personName].filter(Boolean).join(' · ')}
+          subtitle={dotted(t(`common.roles.${role}`), personName)}
           trailing={
             id === currentId ? (
               <Tag tone="accent" icon="checkmark" label={t('access.inUse')} />

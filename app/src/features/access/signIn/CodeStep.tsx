@@ -1,6 +1,7 @@
 import { LIMITS } from '@kursiva/core/rules/limits';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 import { useWrite } from '@/api/useWrite';
 import { Button, Stack, toast } from '@/components';
 import { FormText, SubmitButton, useEndpointForm } from '@/components/form';
@@ -55,6 +56,15 @@ export function CodeStep({ identifier, inviteCode, onBack }: CodeStepProps) {
     onSaved: ({ token, joinedMembershipId, ...account }) =>
       startSession(token, account, joinedMembershipId),
   });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => backButton.remove();
+  }, [onBack]);
 
   return (
     <SignInLayout
