@@ -2,7 +2,14 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { createContext, use, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
@@ -53,6 +60,9 @@ export function ScreenBody({
   );
 }
 
+const TITLES = { top: 'title', inner: 'heading' } as const;
+const NARROW_TITLES = { top: 'heading', inner: 'section' } as const;
+
 export interface ScreenProps extends ScreenBodyProps {
   title: string;
   /** The grey line under the title. */
@@ -67,6 +77,7 @@ export interface ScreenProps extends ScreenBodyProps {
 export function Screen({ title, subtitle, back, actions, footer, ...body }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const titles = useWindowDimensions().width < sizes.narrowBelow ? NARROW_TITLES : TITLES;
   const banners = use(ScreenBannersContext);
   const standsOnTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
   const band = [styles.band, !body.fullWidth && styles.readable];
@@ -85,7 +96,7 @@ export function Screen({ title, subtitle, back, actions, footer, ...body }: Scre
           <Row gap={10}>
             {back && <BackButton onPress={back === true ? undefined : back} />}
             <View style={styles.titles}>
-              <Text role="heading" variant={back ? 'heading' : 'title'} numberOfLines={2}>
+              <Text role="heading" variant={back ? titles.inner : titles.top} numberOfLines={2}>
                 {title}
               </Text>
               {subtitle ? (

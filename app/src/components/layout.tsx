@@ -21,7 +21,12 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = space.gap, align, grow, style, ...rest }: StackProps) {
-  return <View style={[{ gap, alignItems: align }, grow && styles.grow, style]} {...rest} />;
+  return (
+    <View
+      style={[{ rowGap: gap, columnGap: gap, alignItems: align }, grow && styles.grow, style]}
+      {...rest}
+    />
+  );
 }
 
 interface RowProps extends StackProps {

@@ -99,6 +99,7 @@ export const sizes = {
   target: 44,
   field: 48,
   mainButton: 52,
+  narrowBelow: 360,
   /** From this window width the tabs stand at the left. */
   wideFrom: 900,
   readable: 760,

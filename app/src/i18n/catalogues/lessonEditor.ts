@@ -34,6 +34,7 @@ export const en = {
   clashesWith_other: 'Clashes with {{count}} other lessons',
   someClash_one: '{{count}} of {{total}} lessons clashes',
   someClash_other: '{{count}} of {{total}} lessons clash',
+  allClash: 'All {{total}} lessons clash',
   busy: {
     teacher: '{{name}} is teaching: {{withName}}',
     room: '{{name}} is taken: {{withName}}',
@@ -107,6 +108,7 @@ export const tr: typeof en = {
 
   clashesWith_one: 'Başka bir dersle çakışıyor',
   clashesWith_other: '{{count}} dersle çakışıyor',
+  allClash: '{{total}} dersin hepsi çakışıyor',
   someClash_one: '{{total}} dersten {{count}} tanesi çakışıyor',
   someClash_other: '{{total}} dersten {{count}} tanesi çakışıyor',
   busy: {

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Screen, Skeleton, Stack, useIsWide } from '@/components';
 import { Loaded } from '@/components/data';
 import { space } from '@/constants/theme';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNow } from '@/store/clock';
@@ -86,9 +87,10 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>) {
   return (
     <Screen
       title={t('calendar.title')}
-      subtitle={[format.dateRange(monday, plusDays(monday, 6)), isWide && filters.teacher?.name]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={dotted(
+        format.dateRange(monday, plusDays(monday, 6)),
+        isWide && filters.teacher?.name,
+      )}
       actions={<CalendarActions {...controls} />}
       scroll={false}
       fullWidth

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ListRow, Sheet, TimeBox } from '@/components';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import type { Column } from './timetable';
 
@@ -34,7 +35,7 @@ export function CancelledLessons({ columns }: { columns: Column[] }) {
               <TimeBox time={timeOf(lesson.start)} caption={format.dayMonth(lesson.start)} />
             }
             title={format.studentName(lesson.title)}
-            subtitle={[lesson.teacherName, lesson.cancelReason].filter(Boolean).join(' · ')}
+            subtitle={dotted(lesson.teacherName, lesson.cancelReason)}
             onPress={() => {
               setIsOpen(false);
               navigation.navigate('LessonDetail', { lessonId: lesson.id });

@@ -3,6 +3,7 @@ import type { LocalDate } from '@kursiva/core/rules/dates';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
 import { usePeriodText } from '@/features/lessons/planning/closedDays/usePeriodText';
+import { dotted } from '@/i18n/dotted';
 import type { Timetable } from './timetable';
 
 /** Names what is closed on the days in view, also where it is only one of several branches. */
@@ -19,13 +20,11 @@ export function ClosedDayNotice({
   const lines = closedDays.flatMap((day) => {
     const branch = branches.find(({ id }) => id === day.branchId);
     if ((day.branchId && !branch) || !dates.some((date) => closureOn([day], date))) return [];
-    return [
+    return dotted(
       `${t('calendar.closed')}: ${day.name}`,
       branches.length > 1 && branch?.name,
       periodText(day),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
   });
   return lines.length > 0 && <Notice tone="neutral" icon="lock-closed" text={lines.join('\n')} />;
 }

@@ -7,6 +7,7 @@ import { NO_ROOM, type CalendarView } from './useTimetable';
 
 /** A desk has room for every teacher; a phone shows only the filters that are on. */
 export function FilterChips({
+  date,
   filters: { teachers = [], teacher, room },
   onChange,
 }: CalendarControls) {
@@ -27,7 +28,7 @@ export function FilterChips({
     <Chip
       icon="swap-horizontal"
       label={t('planning.away.title')}
-      onPress={() => navigation.navigate('TeacherAway', { teacherId: teacher.id })}
+      onPress={() => navigation.navigate('TeacherAway', { teacherId: teacher.id, date })}
     />
   );
 

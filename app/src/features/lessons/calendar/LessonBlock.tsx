@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text, Touchable } from '@/components';
 import { colors, radius, space, tones } from '@/constants/theme';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { placeOf, type Scale } from './scale';
 import type { Block } from './timetable';
@@ -51,9 +52,7 @@ export function LessonBlock({ block, scale, hasEnded, namesTeacher }: LessonBloc
   const time = format.timeRange(lesson.start, lesson.durationMin);
   const seats = lesson.groupCapacity && `${lesson.roster.length}/${lesson.groupCapacity}`;
   const note = lesson.makeupOfId ? t('lessonRow.makeup') : seats;
-  const detail = [note, namesTeacher ? lesson.teacherName : lesson.room]
-    .filter(Boolean)
-    .join(' · ');
+  const detail = dotted(note, namesTeacher ? lesson.teacherName : lesson.room);
   const warning = isUnmarked && t('calendar.unmarked');
   const state = kind === 'done' ? t('lessonRow.done') : warning;
   const spoken = [

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Row, Stack, Tag, Text } from '@/components';
 import { space } from '@/constants/theme';
 import { useTeachers } from '@/features/institution/useBranches';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import type { LessonValues } from './lessonValues';
 
@@ -41,7 +42,7 @@ export function BookingSummary({ values, dates, isChecking }: BookingSummaryProp
           <Text variant="label">{`${t('common.lessons', { count: dates.length })} · ${format.dateRange(first, last)}`}</Text>
         )}
         <Text variant="small" tone="secondary">
-          {[teacher?.name, values.room].filter(Boolean).join(' · ')}
+          {dotted(teacher?.name, values.room)}
         </Text>
       </Stack>
     </Card>

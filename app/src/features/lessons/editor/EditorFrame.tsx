@@ -1,24 +1,19 @@
 import type { BookingCheck } from '@kursiva/core/contract/lessonRecords';
 import type { SlotOffers } from '@kursiva/core/contract/planning';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { Read } from '@/api/useRead';
-import { Button, Notice, type ScreenProps } from '@/components';
+import { Notice, type ScreenProps } from '@/components';
 import { FormScreen } from '@/components/form';
-import { ClashList } from '@/features/lessons/ClashList';
 import { useFormat } from '@/i18n/useFormat';
 import { BookingSummary } from './BookingSummary';
+import { ClashOutcome } from './ClashOutcome';
 import { DateNotes } from './DateNotes';
 import { FreeSlotOffers } from './FreeSlotOffers';
-import { skipping } from './lessonValues';
 import type { LessonForm } from './useLessonForm';
 
-/** The check follows the fields as they change, and its last answer stays until the next. */
-export const WHILE_CHOOSING = { debounceMs: 200, keepPrevious: true };
-
-export const hasClashes = ({ data, loading }: Read<BookingCheck>): boolean =>
-  !loading && Boolean(data?.clashes.length);
+const KEPT_ABOVE_CLASHES = 120;
 
 interface EditorFrameProps extends Pick<
   ScreenProps,
@@ -46,17 +41,10 @@ export function EditorFrame({
   const { t } = useTranslation();
   const format = useFormat();
   const scroller = useRef<ScrollView>(null);
-  const { form, values, change } = editor;
+  const { form, values } = editor;
   const { clashes = [], dates = [] } = check.data ?? {};
-  const clashDates = [...new Set(clashes.map(({ date }) => date))];
-  const count = clashDates.length;
-  const isBlocked = count > 0;
-  const hasOffers = offers !== undefined;
-
-  // On a small phone the clashes would appear out of sight, under the fields.
-  useEffect(() => {
-    if (isBlocked) scroller.current?.scrollToEnd();
-  }, [isBlocked, hasOffers]);
+  const isBlocked = clashes.length > 0;
+  const otherSlots = offers?.slots.filter(({ start }) => start !== values.start) ?? [];
 
   const nothingLeft =
     check.data && dates.length === 0 ? format.refusal({ code: 'no_lesson_dates' }) : undefined;
@@ -71,32 +59,21 @@ export function EditorFrame({
       {check.refusal && !form.disabledReason && (
         <Notice tone="danger" text={format.refusal(check.refusal)} />
       )}
-      <ClashList
-        clashes={clashes}
-        title={
-          dates.length > 1 ? t('lessonEditor.someClash', { count, total: dates.length }) : undefined
-        }
-      >
-        {count < dates.length && (
-          <Button
-            small
-            variant="secondary"
-            label={t(moves ? 'lessonEditor.leave' : 'lessonEditor.skip', { count })}
-            busy={check.loading}
-            onPress={() => change({ skipped: skipping(values, clashDates) })}
-          />
-        )}
-      </ClashList>
-      {isBlocked ? (
-        offers && (
-          <FreeSlotOffers
-            {...editor}
-            offers={offers}
-            onlyRoomClashes={clashes.every(({ kind }) => kind === 'room')}
-          />
-        )
+      {check.data && isBlocked ? (
+        <ClashOutcome
+          editor={editor}
+          check={check.data}
+          isChecking={check.loading}
+          offers={offers}
+          moves={moves}
+          // On a small phone the clashes would stay out of sight, under the fields.
+          onAppear={(top) => scroller.current?.scrollTo({ y: top - KEPT_ABOVE_CLASHES })}
+        />
       ) : (
-        <BookingSummary values={values} dates={dates} isChecking={check.loading} />
+        <>
+          <BookingSummary values={values} dates={dates} isChecking={check.loading} />
+          {otherSlots.length > 0 && <FreeSlotOffers {...editor} slots={otherSlots} />}
+        </>
       )}
       {check.data && <DateNotes {...editor} check={check.data} moves={moves} />}
     </FormScreen>

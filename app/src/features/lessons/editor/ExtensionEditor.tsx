@@ -6,9 +6,10 @@ import { useRead } from '@/api/useRead';
 import { Notice } from '@/components';
 import { validInput } from '@/components/form';
 import { useFormat } from '@/i18n/useFormat';
-import { EditorFrame, WHILE_CHOOSING } from './EditorFrame';
+import { EditorFrame } from './EditorFrame';
 import { skipDatesOf, valuesOf, type LessonValues } from './lessonValues';
 import { RepeatShortcuts, RepeatUntilField, USUAL_WEEKS } from './repeatFields';
+import { WHILE_CHOOSING } from './useBookingCheck';
 import { useLessonForm } from './useLessonForm';
 
 const FIRST_OFFER_WEEKS = 4;

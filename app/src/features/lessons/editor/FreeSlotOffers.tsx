@@ -1,5 +1,4 @@
 import type { FreeSlot } from '@kursiva/core/contract/freeSlot';
-import type { SlotOffers } from '@kursiva/core/contract/planning';
 import { timeOf } from '@kursiva/core/rules/dates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,21 +10,16 @@ import { isSeries } from './lessonValues';
 import type { LessonForm } from './useLessonForm';
 
 interface FreeSlotOffersProps extends LessonForm {
-  offers: SlotOffers;
-  /** Everyone is free, so another room would do. */
-  onlyRoomClashes: boolean;
+  slots: FreeSlot[];
+  /** Given where everyone is free, so that another room would do. */
+  rooms?: string[];
 }
 
-export function FreeSlotOffers({
-  values,
-  change,
-  offers: { slots, freeRooms },
-  onlyRoomClashes,
-}: FreeSlotOffersProps) {
+export function FreeSlotOffers({ values, change, slots, rooms = [] }: FreeSlotOffersProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const weekly = isSeries(values);
-  const rooms = onlyRoomClashes ? freeRooms : [];
+  const inOrder = [...slots].sort((a, b) => a.start.localeCompare(b.start));
 
   function labelOf({ start, room }: FreeSlot) {
     const when = [!weekly && format.dayMonth(start), format.weekdayShort(start), timeOf(start)]
@@ -55,7 +49,7 @@ export function FreeSlotOffers({
         ))}
       </Offers>
       <Offers label={t(weekly ? 'lessonEditor.freeEveryWeek' : 'lessonEditor.freeTimes')}>
-        {slots.map((slot) => (
+        {inOrder.map((slot) => (
           <Chip
             key={slot.start}
             tone="accent"

@@ -29,17 +29,14 @@ interface MakeupEditorProps {
   prefill: NonNullable<Routes['LessonEditor']>;
 }
 
-const openItemsOf = ({ makeups }: LessonDetail) =>
-  makeups.filter(({ status }) => status === 'open');
-
 /** Opens on the slot that the pool showed, or else finds the first free one. */
 export function MakeupEditor({ lostLesson, prefill }: MakeupEditorProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { now } = useNow();
-  const makeupItemIds = openItemsOf(lostLesson)
-    .map(({ id }) => id)
-    .filter((id) => prefill.makeupItemIds?.includes(id) ?? true);
+  const makeupItemIds =
+    prefill.makeupItemIds ??
+    lostLesson.makeups.filter(({ status }) => status === 'open').map(({ id }) => id);
   const start = localDateTime.safeParse(prefill.start).data;
   const search = useRead(
     'findMakeupSlots',

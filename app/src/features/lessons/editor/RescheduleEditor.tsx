@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { skip, useRead } from '@/api/useRead';
 import { FormSegmented, validInput } from '@/components/form';
 import { useFormat } from '@/i18n/useFormat';
-import { EditorFrame, hasClashes, WHILE_CHOOSING } from './EditorFrame';
+import { EditorFrame } from './EditorFrame';
 import { changesTo, skipDatesOf, valuesOf, type LessonValues } from './lessonValues';
 import { SlotFields } from './slotFields';
+import { hasClashes, WHILE_CHOOSING } from './useBookingCheck';
 import { useLessonForm } from './useLessonForm';
 
 export function RescheduleEditor({ lesson }: { lesson: LessonDetail }) {

@@ -6,6 +6,7 @@ import { usePagedRead } from '@/api/usePagedRead';
 import { skip, useRead } from '@/api/useRead';
 import { SelectField } from '@/components';
 import { FormSelect, useField } from '@/components/form';
+import { usePlanWords } from '@/features/billing/plans/usePlans';
 import { useBranches } from '@/features/institution/useBranches';
 import { useFormat } from '@/i18n/useFormat';
 import type { LessonValues } from './lessonValues';
@@ -112,7 +113,7 @@ export function usePlanChoices({ kind, studentId }: LessonValues) {
 
 export function PlanField({ form, plans }: LessonForm & { plans: Plan[] }) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const words = usePlanWords();
   return (
     <FormSelect
       form={form}
@@ -121,8 +122,8 @@ export function PlanField({ form, plans }: LessonForm & { plans: Plan[] }) {
       hint={t('lessonEditor.planHint')}
       options={plans.map((plan) => ({
         value: plan.id,
-        label: plan.label ?? format.money(plan.amountKurus),
-        detail: format.money(plan.amountKurus),
+        label: words.name(plan),
+        detail: words.price(plan),
       }))}
     />
   );

@@ -1,12 +1,19 @@
-import { skip, useRead } from '@/api/useRead';
+import type { BookingCheck } from '@kursiva/core/contract/lessonRecords';
+import { skip, useRead, type Read } from '@/api/useRead';
 import { validInput } from '@/components/form';
-import { hasClashes, WHILE_CHOOSING } from './EditorFrame';
 import { bookingOf, type LessonValues } from './lessonValues';
 
-/** Checks a new lesson, series or make-up, and looks for free times once it clashes. */
+/** The check follows the fields as they change, and its last answer stays until the next. */
+export const WHILE_CHOOSING = { debounceMs: 200, keepPrevious: true };
+
+export const hasClashes = ({ data, loading }: Read<BookingCheck>): boolean =>
+  !loading && Boolean(data?.clashes.length);
+
+/** Checks a new booking. Free times are sought once it clashes, and always for a make-up. */
 export function useBookingCheck(values: LessonValues) {
   const input = validInput('checkLessons', bookingOf(values));
   const check = useRead('checkLessons', input, WHILE_CHOOSING);
-  const offers = useRead('findFreeSlots', hasClashes(check) ? input : skip).data;
+  const wantsOffers = hasClashes(check) || (values.makeupItemIds.length > 0 && !check.loading);
+  const offers = useRead('findFreeSlots', wantsOffers ? input : skip).data;
   return { check, offers };
 }
