@@ -16,7 +16,7 @@ export interface Upload {
 
 // A file is held in memory, never on disk, until it is sealed. So uploads take turns, and one
 // institution on a slow line cannot take all the turns.
-const UPLOADS_PER_SERVER = 4;
+const UPLOADS_PER_SERVER = 3;
 const UPLOADS_PER_INSTITUTION = 2;
 const LONGEST_SILENCE_MS = 30_000;
 
