@@ -50,7 +50,7 @@ export function LessonBlock({ block, scale, hasEnded, namesTeacher }: LessonBloc
 
   const title = format.studentName(lesson.title);
   const time = format.timeRange(lesson.start, lesson.durationMin);
-  const seats = lesson.groupCapacity && `${lesson.roster.length}/${lesson.groupCapacity}`;
+  const seats = lesson.groupCapacity !== null && `${lesson.roster.length}/${lesson.groupCapacity}`;
   const note = lesson.makeupOfId ? t('lessonRow.makeup') : seats;
   const detail = dotted(note, namesTeacher ? lesson.teacherName : lesson.room);
   const warning = isUnmarked && t('calendar.unmarked');
