@@ -558,6 +558,7 @@ CREATE INDEX "charges_by_student" ON "charges" USING btree ("student_id","due_da
 CREATE INDEX "charges_by_due_date" ON "charges" USING btree ("institution_id","due_date","line_id");--> statement-breakpoint
 CREATE INDEX "charges_unpaid" ON "charges" USING btree ("institution_id","due_date","line_id") WHERE "charges"."voided_at" is null and "charges"."paid_kurus" < "charges"."amount_kurus";--> statement-breakpoint
 CREATE INDEX "charges_unpaid_by_student" ON "charges" USING btree ("student_id","due_date") WHERE "charges"."voided_at" is null and "charges"."paid_kurus" < "charges"."amount_kurus";--> statement-breakpoint
+CREATE INDEX "charges_void" ON "charges" USING btree ("institution_id","due_date","line_id") WHERE "charges"."voided_at" is not null;--> statement-breakpoint
 CREATE INDEX "place_plans_by_plan" ON "place_plans" USING btree ("plan_id","counted_at");--> statement-breakpoint
 CREATE INDEX "place_plans_unbilled" ON "place_plans" USING btree ("institution_id","free","counted_at") WHERE "place_plans"."counted_at" is not null and ("place_plans"."plan_id" is null or "place_plans"."uncovered");--> statement-breakpoint
 CREATE INDEX "plans_by_student" ON "plans" USING btree ("student_id");--> statement-breakpoint

@@ -15,8 +15,6 @@ import { useNow } from '@/store/clock';
 import { useMembership } from '@/store/session';
 import { isUnpaid } from './lines';
 
-export { dotted };
-
 const HALF_A_YEAR_DAYS = 180;
 
 /** What a charge is called and why it exists, in the vocabulary of staff or of a family. */

@@ -125,6 +125,9 @@ export const charges = pgTable(
       index('charges_by_due_date').on(table.institutionId, table.dueDate, table.lineId),
       index('charges_unpaid').on(table.institutionId, table.dueDate, table.lineId).where(unpaid),
       index('charges_unpaid_by_student').on(table.studentId, table.dueDate).where(unpaid),
+      index('charges_void')
+        .on(table.institutionId, table.dueDate, table.lineId)
+        .where(sql`${table.voidedAt} is not null`),
       check('never_overpaid', sql`${table.paidKurus} between 0 and ${table.amountKurus}`),
       check('void_holds_no_money', sql`${table.voidedAt} is null or ${table.paidKurus} = 0`),
     ];

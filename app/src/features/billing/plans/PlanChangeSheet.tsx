@@ -3,7 +3,7 @@ import { formatLira } from '@kursiva/core/rules/money';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components';
 import { FormAmount, FormSheet, FormText, useEndpointForm } from '@/components/form';
-import { dotted } from '@/features/billing/useChargeWords';
+import { dotted } from '@/i18n/dotted';
 import { usePlanWords } from './usePlans';
 
 /** A fixed fee has issued all its charges, and an ended plan issues no more. */

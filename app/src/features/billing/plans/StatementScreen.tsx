@@ -5,11 +5,12 @@ import { usePagedRead } from '@/api/usePagedRead';
 import { useRead } from '@/api/useRead';
 import { ListRow, Screen, SummaryCard, Tag, Text } from '@/components';
 import { PagedList } from '@/components/data';
+import { Amount } from '@/features/billing/Amount';
+import { useChargeWords } from '@/features/billing/useChargeWords';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNow } from '@/store/clock';
-import { Amount } from '@/features/billing/Amount';
-import { dotted, useChargeWords } from '@/features/billing/useChargeWords';
 
 function NetBalance({ unpaidKurus, creditKurus }: Balance) {
   const { t } = useTranslation();

@@ -13,9 +13,10 @@ import {
   Text,
 } from '@/components';
 import { checkDraft, type Draft } from '@/components/form';
-import { useFormat } from '@/i18n/useFormat';
 import { Amount } from '@/features/billing/Amount';
-import { dotted, useChargeWords } from '@/features/billing/useChargeWords';
+import { useChargeWords } from '@/features/billing/useChargeWords';
+import { dotted } from '@/i18n/dotted';
+import { useFormat } from '@/i18n/useFormat';
 
 const USUAL_LENGTHS = [45, 60, 90];
 

@@ -2,9 +2,9 @@ import type { PricedLesson } from '@kursiva/core/contract/plans';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckRow, Icon, ListRow, Stack } from '@/components';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
-import { dotted } from '@/features/billing/useChargeWords';
 
 /** More would push the choice of plan out of sight. */
 const MOST_SHOWN_AT_FIRST = 4;

@@ -8,10 +8,10 @@ import { Avatar, ListRow, Screen, Segmented, Tag } from '@/components';
 import { PagedList } from '@/components/data';
 import { BranchFilter } from '@/features/institution/BranchFilter';
 import { useBranchId } from '@/features/institution/useBranches';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNow } from '@/store/clock';
-import { dotted } from '@/features/billing/useChargeWords';
 import { PricingSheet } from './PricingSheet';
 
 const LISTS = ['unpriced', 'free'] as const;
