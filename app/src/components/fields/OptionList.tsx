@@ -139,7 +139,7 @@ export function OptionList<Value>({
         </Text>
       )}
       containerStyle={styles.hiddenTrigger}
-      style={styles.gone}
+      props={{ style: styles.gone }}
       modalProps={{
         transparent: true,
         presentationStyle: 'overFullScreen',
