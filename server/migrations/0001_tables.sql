@@ -586,6 +586,7 @@ CREATE INDEX "lessons_by_series" ON "lessons" USING btree ("series_id","series_w
 CREATE INDEX "lessons_by_group" ON "lessons" USING btree ("group_id","start") WHERE "lessons"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "lessons_by_lost_lesson" ON "lessons" USING btree ("makeup_of_id") WHERE "lessons"."makeup_of_id" is not null;--> statement-breakpoint
 CREATE INDEX "makeup_items_by_age" ON "makeup_items" USING btree ("institution_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "makeup_items_of_any_status" ON "makeup_items" USING btree ("institution_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "makeup_items_by_student" ON "makeup_items" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "makeup_items_by_new_lesson" ON "makeup_items" USING btree ("new_lesson_id");--> statement-breakpoint
 CREATE INDEX "places_by_student" ON "places" USING btree ("student_id","lesson_start","lesson_id");--> statement-breakpoint

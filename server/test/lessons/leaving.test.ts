@@ -30,6 +30,8 @@ test('a student who leaves loses their future lessons and make-ups, and nobody e
   ).toEqual([{ lesson_id: past.id }]);
   const itemIds = (await items()).slice(2).map(({ id }) => id);
   expect((await owner.refusal('reopenMakeups', { itemIds })).code).toBe('student_left');
+  const moveAhead = { id: past.id, start: `${MONDAY}T18:00` };
+  expect((await owner.refusal('rescheduleLesson', moveAhead)).code).toBe('student_left');
 });
 
 test('undoing a cancellation does not seat someone who left the group meanwhile', async () => {

@@ -22,7 +22,7 @@ export const en = {
   onlyMarksOffline: 'Only attendance works offline.',
   early: {
     title: 'This lesson has not started',
-    message: 'It starts: {{when}}. Mark attendance anyway?',
+    message: 'Start: {{when}}. Mark attendance anyway?',
     confirm: 'Mark anyway',
   },
   queue: {
@@ -73,7 +73,7 @@ export const en = {
     message_other:
       '{{count}} lessons are deleted for good, with no make-ups. Marked and cancelled lessons stay.',
     makeupMessage: 'The lesson is deleted for good, and what it made up for returns to the pool.',
-    submit_one: 'Remove {{count}} lesson',
+    submit_one: 'Remove this lesson',
     submit_other: 'Remove {{count}} lessons',
     done_one: 'Lesson removed',
     done_other: '{{count}} lessons removed',
@@ -175,7 +175,7 @@ export const tr: typeof en = {
     message_other:
       '{{count}} ders kalıcı olarak silinir ve telafi oluşmaz. Yoklaması alınan ve iptal edilen dersler kalır.',
     makeupMessage: 'Ders kalıcı olarak silinir; telafi hakkı havuza geri döner.',
-    submit_one: '{{count}} dersi sil',
+    submit_one: 'Bu dersi sil',
     submit_other: '{{count}} dersi sil',
     done_one: 'Ders silindi',
     done_other: '{{count}} ders silindi',

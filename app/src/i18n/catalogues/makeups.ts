@@ -26,6 +26,7 @@ export const en = {
   closedWithoutLesson: 'Closed without a lesson',
   studentLeft: 'The student left',
 
+  needsConnection: 'Arranging a make-up needs a connection.',
   schedule: 'Schedule',
   approve: 'Approve',
   approved: 'Make-up scheduled',
@@ -91,6 +92,7 @@ export const tr: typeof en = {
   closedWithoutLesson: 'Ders yapılmadan kapatıldı',
   studentLeft: 'Öğrenci ayrıldı',
 
+  needsConnection: 'Telafi planlamak için bağlantı gerekir.',
   schedule: 'Planla',
   approve: 'Onayla',
   approved: 'Telafi planlandı',

@@ -138,6 +138,7 @@ export const makeupItems = pgTable(
   (table) => [
     unique('one_item_per_lost_place').on(table.lessonId, table.studentId),
     index('makeup_items_by_age').on(table.institutionId, table.status, table.createdAt, table.id),
+    index('makeup_items_of_any_status').on(table.institutionId, table.createdAt, table.id),
     index('makeup_items_by_student').on(table.studentId),
     index('makeup_items_by_new_lesson').on(table.newLessonId),
   ],

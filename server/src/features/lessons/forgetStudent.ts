@@ -4,9 +4,10 @@ import type { InstitutionContext } from '../../context';
 import { arrayOf } from '../../db/queries';
 
 const REASON_COLUMNS = [
-  { table: sql`lessons`, reason: sql`cancel_reason`, lessonId: sql`id` },
-  { table: sql`makeup_items`, reason: sql`reason`, lessonId: sql`lesson_id` },
-  { table: sql`makeup_items`, reason: sql`closed_reason`, lessonId: sql`lesson_id` },
+  { table: sql`lessons`, reason: sql`cancel_reason`, lessonId: sql`id`, erased: '' },
+  { table: sql`makeup_items`, reason: sql`reason`, lessonId: sql`lesson_id`, erased: '' },
+  // Empty would say that the item's own student left.
+  { table: sql`makeup_items`, reason: sql`closed_reason`, lessonId: sql`lesson_id`, erased: '—' },
 ];
 
 const wordsOf = (text: string): string[] => searchKey(text).match(/[\p{L}\p{N}]+/gu) ?? [];
@@ -23,7 +24,7 @@ export async function forgetStudent(
   const wordsUsed = (text: string) =>
     nameWords.filter((word) => wordsOf(text).includes(word)).length;
 
-  for (const { table, reason, lessonId } of REASON_COLUMNS) {
+  for (const { table, reason, lessonId, erased } of REASON_COLUMNS) {
     const given = sql`institution_id = ${institution.id} and ${reason} <> ''`;
     const { rows } = await db.execute<{ text: string }>(
       sql`select distinct ${reason} as text from ${table} where ${given}`,
@@ -31,7 +32,7 @@ export async function forgetStudent(
     const withPart = rows.map(({ text }) => text).filter((text) => wordsUsed(text) > 0);
     const withWhole = withPart.filter((text) => wordsUsed(text) === nameWords.length);
     await db.execute(sql`
-      update ${table} set ${reason} = ''
+      update ${table} set ${reason} = ${erased}
       where ${given} and (student_id = ${student.id}
         or ${reason} = any(${arrayOf('text', withWhole)})
         or ${reason} = any(${arrayOf('text', withPart)})

@@ -4,7 +4,7 @@ import { at, dateOf, timeOf, wallClockOf } from '@kursiva/core/rules/dates';
 import { plusWeeks } from '@kursiva/core/rules/recurrence';
 import type { MemberContext } from '../../context';
 import { refuse } from '../../http/refuse';
-import { findBookableTeacher, findRoomId } from './bookable';
+import { findBookableTeacher, findRoomId, requireEnrolled } from './bookable';
 import { closedDaysMet } from './draftLessons';
 import { findClashes } from './findClashes';
 import { loadLesson, loadLessonsById } from './loadLessons';
@@ -32,6 +32,7 @@ export async function draftReschedule(
   if (reached.length === 0) requireScheduled(edited);
   if (teacherId || start)
     await findBookableTeacher(context, teacherId ?? edited.teacherId, edited.branchId);
+  if (start && edited.studentId) await requireEnrolled(context, [edited.studentId]);
   const roomId = room === undefined ? undefined : await findRoomId(context, edited.branchId, room);
 
   function newStartOf({ seriesWeek }: StoredLesson): Date | undefined {

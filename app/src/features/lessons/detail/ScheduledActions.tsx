@@ -3,6 +3,7 @@ import type { Lesson } from '@kursiva/core/contract/lessonRecords';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useDisabledReason } from '@/api/useWrite';
 import { Button, Columns, Text, toast } from '@/components';
 import { ReasonSheet } from '@/components/form';
@@ -11,6 +12,7 @@ import { useFormat } from '@/i18n/useFormat';
 import { useMembership } from '@/store/session';
 import type { LessonMarking } from './useMarking';
 
+const ICONS_FIT_FROM = 375;
 const USUAL_REASONS = ['teacherIll', 'studentIll', 'exam', 'weather'] as const;
 
 export function ScheduledActions({ lesson, marking }: { lesson: Lesson; marking: LessonMarking }) {
@@ -20,6 +22,7 @@ export function ScheduledActions({ lesson, marking }: { lesson: Lesson; marking:
   const { role } = useMembership();
   const disabledReason = useDisabledReason('cancelLesson');
   const [cancelling, setCancelling] = useState(false);
+  const fitsIcons = useWindowDimensions().width >= ICONS_FIT_FROM;
   const { roster } = lesson;
   const unmarked = roster.filter(({ mark }) => !mark);
   const disabled = Boolean(disabledReason);
@@ -43,7 +46,7 @@ export function ScheduledActions({ lesson, marking }: { lesson: Lesson; marking:
           <Button
             small
             variant="secondary"
-            icon="time-outline"
+            icon={fitsIcons ? 'time-outline' : undefined}
             label={t('lessons.reschedule')}
             disabled={disabled}
             onPress={() => navigation.navigate('LessonEditor', { lessonId: lesson.id })}
@@ -52,7 +55,7 @@ export function ScheduledActions({ lesson, marking }: { lesson: Lesson; marking:
         <Button
           small
           variant="danger"
-          icon="close-circle-outline"
+          icon={fitsIcons ? 'close-circle-outline' : undefined}
           label={t('lessons.cancel.action')}
           disabled={disabled}
           onPress={() => setCancelling(true)}

@@ -5,12 +5,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedRead } from '@/api/usePagedRead';
 import { skip, useRead } from '@/api/useRead';
-import { Chip, Row, Screen, SearchField, type EmptyStateProps } from '@/components';
+import { Chip, Row, Screen, SearchField, Text, type EmptyStateProps } from '@/components';
 import { PagedList } from '@/components/data';
 import { BranchFilter } from '@/features/institution/BranchFilter';
 import { useBranchId } from '@/features/institution/useBranches';
 import type { ScreenProps } from '@/navigation/routes';
 import { useShowsBack } from '@/navigation/useShowsBack';
+import { useOffline } from '@/store/connection';
 import { useMembership } from '@/store/session';
 import { EntrySheet } from './EntrySheet';
 import { FamilyMakeups } from './FamilyMakeups';
@@ -27,6 +28,7 @@ function Pool({ route, navigation }: ScreenProps<'MakeupPool'>) {
   const { t } = useTranslation();
   const manages = isStaff(useMembership().role);
   const showsBack = useShowsBack();
+  const offline = useOffline();
   const branchId = useBranchId();
   const studentId = route.params?.studentId;
   const student = useRead('getStudent', studentId ? { id: studentId } : skip).data;
@@ -86,6 +88,11 @@ function Pool({ route, navigation }: ScreenProps<'MakeupPool'>) {
               <SearchField value={search} onChange={setSearch} placeholder={t('makeups.search')} />
             )}
             <StatusChips value={status} onChange={setStatus} counts={counts} />
+            {status === 'open' && offline && (
+              <Text variant="small" tone="secondary">
+                {t('makeups.needsConnection')}
+              </Text>
+            )}
           </>
         }
       />

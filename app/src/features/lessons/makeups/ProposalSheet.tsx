@@ -76,6 +76,7 @@ export function ProposalSheet({ lesson, items, onClose }: ProposalSheetProps) {
           {({ slots }) => (
             <Row
               wrap
+              gap={0}
               role="radiogroup"
               aria-label={t('lessonEditor.freeTimes')}
               style={styles.chips}
@@ -98,6 +99,7 @@ export function ProposalSheet({ lesson, items, onClose }: ProposalSheetProps) {
         <DateTimeField
           label={t('lessonEditor.start')}
           min={today}
+          display={format.dateTime}
           value={slot?.start}
           onChange={(start) => pick({ start, room: slot ? slot.room : lesson.room })}
         />
@@ -130,5 +132,5 @@ export function ProposalSheet({ lesson, items, onClose }: ProposalSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0, columnGap: space.small },
+  chips: { columnGap: space.small },
 });
