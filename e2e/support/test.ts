@@ -78,8 +78,11 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 
 /** Makes the server unreachable, also across a reload, until the result is called. */
 export async function cutOffServer(page: Page) {
-  await page.route(isApi, (route) => route.abort());
-  return () => page.unroute(isApi);
+  let cut = true;
+  await page.route(isApi, (route) => (cut ? route.abort() : route.fallback()));
+  return async () => {
+    cut = false;
+  };
 }
 
 /** Text on the screen in front. Screens beneath it stay in the page, hidden. */

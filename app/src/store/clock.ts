@@ -28,12 +28,13 @@ export const useClock = create<Clock>()(
 );
 
 /** The server's time at the last tick. It stands apart, so that ticking writes nothing to disk. */
-export const useTick = create(() => ({ nowMs: Date.now() }));
+export const useTick = create(() => ({ nowMs: Date.now(), skewMs: 0 }));
 
 /** The server's time at this moment, also offline. For event handlers; screens use `useNow`. */
 export const serverNow = (): Date => new Date(Date.now() + useClock.getState().skewMs);
 
-export const tickClock = () => void useTick.setState({ nowMs: serverNow().getTime() });
+export const tickClock = () =>
+  void useTick.setState({ nowMs: serverNow().getTime(), skewMs: useClock.getState().skewMs });
 
 export function setClock(serverTime: Moment): void {
   const nowMs = Date.parse(serverTime);

@@ -2,7 +2,8 @@ import type { Page } from '@kursiva/core/contract/fields';
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Freeze } from 'react-freeze';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { PagedRead } from '@/api/usePagedRead';
 import { EmptyState, Skeleton, Stack, type EmptyStateProps } from '@/components';
 import { space } from '@/constants/theme';
@@ -20,35 +21,38 @@ interface PagedListProps<Item> {
 
 /** A long list with all its states. It fills a `<Screen scroll={false} flush>`. */
 export function PagedList<Item>({ read, renderItem, keyOf, header, empty }: PagedListProps<Item>) {
-  // A list that is out of sight has no height in a browser, and would load every page.
-  const focused = useIsFocused();
+  // Rows out of sight have no height in a browser, so the list would draw them all and lose its place.
+  const frozen = !useIsFocused() && Platform.OS === 'web';
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     list.current?.scrollToTop({ animated: false });
   }, [read.listKey]);
 
   return (
-    <FlashList
-      ref={list}
-      data={read.data?.items}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
-      ListHeaderComponent={header ? <Stack style={styles.row}>{header}</Stack> : null}
-      ListEmptyComponent={
-        <View style={styles.row}>
-          <Loaded read={read}>{() => <EmptyState {...empty} />}</Loaded>
-        </View>
-      }
-      ListFooterComponent={
-        <View style={styles.row}>{read.loadingMore && <Skeleton rows={1} />}</View>
-      }
-      onEndReached={focused ? read.loadMore : undefined}
-      onEndReachedThreshold={1.5}
-      onRefresh={read.refresh}
-      refreshing={read.refreshing}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-    />
+    <Freeze freeze={frozen}>
+      {' '}
+      <FlashList
+        ref={list}
+        data={read.data?.items}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
+        ListHeaderComponent={header ? <Stack style={styles.row}>{header}</Stack> : null}
+        ListEmptyComponent={
+          <View style={styles.row}>
+            <Loaded read={read}>{() => <EmptyState {...empty} />}</Loaded>
+          </View>
+        }
+        ListFooterComponent={
+          <View style={styles.row}>{read.loadingMore && <Skeleton rows={1} />}</View>
+        }
+        onEndReached={read.loadMore}
+        onEndReachedThreshold={1.5}
+        onRefresh={read.refresh}
+        refreshing={read.refreshing}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+      />
+    </Freeze>
   );
 }
 
