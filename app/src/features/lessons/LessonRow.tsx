@@ -64,7 +64,7 @@ export function LessonRow({ lesson: stored, studentId, dated }: LessonRowProps) 
       title={
         studentId
           ? format.relativeDay(lesson.start, today)
-          : lesson.title || t('lessonRow.deletedStudent')
+          : format.studentName(lesson.title)
       }
       subtitle={facts.filter(Boolean).join(' · ') || format.duration(lesson.durationMin)}
       trailing={state && <Tag label={t(`lessonRow.${state}`)} tone={LESSON_TONES[state]} />}
