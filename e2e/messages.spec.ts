@@ -50,6 +50,26 @@ test('the owner retimes a reminder, and finds its failure in the SMS log', async
   await expect(shown(page, /Next try: Today 09:3\d/)).toHaveCount(1);
 });
 
+test('the desk is told when a reminder fails, and can send it again', async ({
+  page,
+  server,
+  open,
+}) => {
+  const { owner, charge } = await createFamily(server);
+  await charge('2027-01-03');
+  await open(owner, '/collections');
+  server.outbox.smsOutcome = 'rejected';
+
+  await Promise.all([
+    page.waitForResponse(/charges\/.*\/sms$/),
+    button(page, 'SMS reminder').click(),
+  ]);
+  await server.sweep();
+
+  await expect(shown(page, 'The reminder could not be sent. See the SMS log.')).toBeVisible();
+  await expect(button(page, 'SMS reminder')).toBeEnabled();
+});
+
 test('a parent opens a cancelled lesson from the bell', async ({ page, server, open }) => {
   const { owner, charge, lesson, signInParent } = await createFamily(server);
   const parent = await signInParent();

@@ -3,6 +3,13 @@ import { Platform } from 'react-native';
 
 export const RETURN_TARGET = Platform.OS === 'web' ? 'web' : 'app';
 
+const SESSION = {
+  // Android would otherwise drop the page when the payer leaves it to read the bank's SMS code.
+  showInRecents: true,
+  // iOS would otherwise ask whether Kursiva may use the site "to sign in".
+  preferEphemeralSession: true,
+};
+
 const isBlockedPopup = (error: unknown) =>
   error instanceof Error && 'code' in error && error.code === 'ERR_WEB_BROWSER_BLOCKED';
 
@@ -12,7 +19,7 @@ const isBlockedPopup = (error: unknown) =>
  */
 export async function showSecurePage(url: string, returnLink: string): Promise<boolean> {
   try {
-    await WebBrowser.openAuthSessionAsync(url, returnLink);
+    await WebBrowser.openAuthSessionAsync(url, returnLink, SESSION);
     return true;
   } catch (error) {
     // Browsers block a window that opens after a request. This tab goes instead, and is sent back.

@@ -77,7 +77,11 @@ test.each([
   ['failed', 'success', 'Failed'],
 ])('a payment that %s shows so, though the browser says %s', async (status, type, verdict) => {
   const { payment, requests } = await pay();
-  expect(browser).toHaveBeenCalledWith(url, 'kursiva://pay/p1');
+  expect(browser).toHaveBeenCalledWith(
+    url,
+    'kursiva://pay/p1',
+    expect.objectContaining({ showInRecents: true }),
+  );
   expect(requests.find(({ name }) => name === 'startCardPayment')?.input).toEqual({
     chargeIds: [chargeId],
     expectedKurus: 50_000,

@@ -52,7 +52,7 @@ export function securePage(order: BankOrder, language: Language): string {
   header { display: flex; justify-content: space-between; align-items: center; font-size: 17px; font-weight: 700; }
   header span { padding: 4px 8px; border-radius: 6px; font-size: 12px; color: #1560AC; background: #E3F2FD; }
   h1 { margin: 20px 0 16px; font-size: 32px; }
-  dl { display: grid; grid-template-columns: auto 1fr; gap: 8px 16px; margin: 0 0 16px; padding: 16px 0; border-block: 1px solid #E0E7ED; }
+  dl { font-size: 13px; display: grid; grid-template-columns: auto 1fr; gap: 8px 16px; margin: 0 0 16px; padding: 16px 0; border-block: 1px solid #E0E7ED; }
   dd { margin: 0; text-align: right; font-weight: 600; overflow-wrap: anywhere; }
   dt, label, p { color: #666; } label, p { font-size: 13px; } p { margin: 16px 0 0; text-align: center; }
   select, button { width: 100%; margin-top: 8px; padding: 14px; font: inherit; background: #FFF; border: 1px solid #D0D8DC; border-radius: 12px; }

@@ -26,7 +26,7 @@ const WORDS = {
 
 const STYLE = `
   body { font: 15px/1.4 system-ui, sans-serif; max-width: 360px; margin: 18vh auto 0; padding: 0 20px; text-align: center; }
-  header { font-size: 32px; font-weight: 300; } header span { color: #32BCAD; font-weight: 700; }
+  header { font-size: 32px; font-weight: 300; } header * { font-weight: 700; } header span { color: #32BCAD; }
   h1 { font-size: 20px; margin: 28px 0 8px; } p { color: #666666; margin: 0 0 28px; }
   a, button { display: block; box-sizing: border-box; width: 100%; padding: 16px; border: 0; border-radius: 14px;
     background: #000000; color: #FFFFFF; font: inherit; font-weight: 700; text-decoration: none; }`;
