@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
 import { countMarks, useMarksHeldUp, useOwnMarks } from './markQueue';
@@ -10,10 +11,12 @@ export function MarkBanners() {
   const heldUp = useMarksHeldUp();
   const waiting = countMarks(useOwnMarks('waiting'));
   const refused = useOwnMarks('refused');
+  // There each mark says so itself, and a new banner would move the buttons under the thumb.
+  const isMarking = use(NavigationRouteContext)?.name === 'LessonDetail';
   const [explaining, setExplaining] = useState(false);
   return (
     <>
-      {heldUp && waiting > 0 && (
+      {heldUp && waiting > 0 && !isMarking && (
         <Notice
           tone="info"
           icon="cloud-upload-outline"

@@ -5,6 +5,7 @@ import {
   type LessonDetail,
 } from '@kursiva/core/contract/lessonRecords';
 import { useRead, type Read } from '@/api/useRead';
+import { useOffline } from '@/store/connection';
 import { readerOf, useReadCache, type CacheEntry } from '@/store/readCache';
 import { useMembership } from '@/store/session';
 
@@ -39,7 +40,10 @@ function freshestCopy(
 export function useLesson(lessonId: string): Read<ShownLesson> {
   const membership = useMembership();
   const read = useRead('getLesson', { id: lessonId });
-  const cached = useReadCache(({ entries }) => freshestCopy(entries, membership.id, lessonId));
+  const isCurrent = !useOffline() && read.data !== undefined && !read.refusal;
+  const cached = useReadCache(({ entries }) =>
+    isCurrent ? undefined : freshestCopy(entries, membership.id, lessonId),
+  );
   const copy = lessonRecord.safeParse(cached).data;
   const isGone = read.refusal && refusals[read.refusal.code].status < 500;
   return { ...read, data: copy && !isGone ? { ...read.data, ...copy } : read.data };
