@@ -11,6 +11,8 @@ import { serve } from '../support/api';
 import { signInAs } from '../support/render';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+// Spares loading every other screen, with the native modules that they need.
+jest.mock('@/navigation/screens', () => ({ CardResult: () => null }));
 const browser = jest.mocked(openAuthSessionAsync);
 
 const chargeId = '11111111-1111-4111-8111-111111111111';
