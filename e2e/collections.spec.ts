@@ -158,7 +158,7 @@ test('a mark corrected after payment becomes credit, which is paid back in part 
   await chip(page, 'Paid').click();
   await button(page, /2 lessons in January/).click();
   await button(page, /Lesson on 3 Jan/).click();
-  await button(page, 'Open the lesson').click();
+  await button(page, 'Open lesson').click();
   await chip(page, 'Excused').click();
   await button(page, 'Back').click();
   await expect(shown(page, 'Void')).toBeVisible();

@@ -1,7 +1,9 @@
 import type { CollectionLine } from '@kursiva/core/contract/charges';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDisabledReason } from '@/api/useWrite';
-import { Button, Card, Columns, Divider } from '@/components';
+import { Button, Card, Columns, Divider, Stack, useIsWide } from '@/components';
+import { space } from '@/constants/theme';
 import { ReminderButton } from '@/features/reminders/ReminderButton';
 import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
@@ -22,12 +24,18 @@ export function CollectionCard({ line, named, onCollect }: CollectionCardProps) 
   const { studentName } = useFormat();
   const words = useChargeWords();
   const disabledReason = useDisabledReason('createPayment');
+  const isWide = useIsWide();
   return (
-    <Card aria-label={dotted(studentName(line.charge.studentName), words.lineTitle(line))}>
-      <ChargeRow bare line={line} named={named} />
+    <Card
+      aria-label={dotted(studentName(line.charge.studentName), words.lineTitle(line))}
+      style={isWide && styles.oneRow}
+    >
+      <Stack grow={isWide}>
+        <ChargeRow bare line={line} named={named} />
+      </Stack>
+      {isUnpaid(line) && !isWide && <Divider />}
       {isUnpaid(line) && (
-        <>
-          <Divider />
+        <Stack style={isWide && styles.actionsBeside}>
           <Columns least={110}>
             <ReminderButton key={line.charge.id} charge={line.charge} chargeIds={line.chargeIds} />
             <Button
@@ -38,8 +46,13 @@ export function CollectionCard({ line, named, onCollect }: CollectionCardProps) 
               onPress={() => onCollect(line)}
             />
           </Columns>
-        </>
+        </Stack>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  oneRow: { flexDirection: 'row', alignItems: 'flex-start', gap: space.gutter },
+  actionsBeside: { width: 310 },
+});

@@ -10,7 +10,6 @@ import {
   Row,
   Screen,
   SearchField,
-  Skeleton,
   Stack,
   Text,
   type EmptyStateProps,
@@ -21,6 +20,7 @@ import { useFormat } from '@/i18n/useFormat';
 import type { ScreenProps } from '@/navigation/routes';
 import { CollectionList } from './CollectionList';
 import { CollectionsSummary } from './CollectionsSummary';
+import { Figures } from './Figures';
 import { OneOffChargeSheet } from './OneOffChargeSheet';
 
 const STATUSES = ['unpaid', 'overdue', 'pending', 'paid', 'void'] as const;
@@ -76,8 +76,7 @@ export function CollectionsScreen({ route, navigation }: ScreenProps<'Collection
   const header = (
     <>
       {/* The card makes way for a search, whose results would otherwise be under the keyboard. */}
-      {!q && summary.data && <CollectionsSummary summary={summary.data} />}
-      {!q && summary.loading && <Skeleton summary rows={0} />}
+      {!q && <Figures read={summary}>{(month) => <CollectionsSummary summary={month} />}</Figures>}
       <Row gap={10}>
         <Stack grow>
           <SearchField

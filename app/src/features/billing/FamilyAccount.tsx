@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedRead } from '@/api/usePagedRead';
 import { useRead } from '@/api/useRead';
-import { Notice, Segmented, Skeleton } from '@/components';
+import { Notice, Segmented } from '@/components';
 import { PagedList } from '@/components/data';
 import { AwaitingCardPayment } from '@/features/payments/card/AwaitingCardPayment';
 import { PaymentRow } from '@/features/payments/PaymentRow';
@@ -10,6 +10,7 @@ import { ChildSwitcher } from '@/features/reports/family/ChildSwitcher';
 import { useFormat } from '@/i18n/useFormat';
 import { BalanceCard } from './BalanceCard';
 import { ChargeRow } from './ChargeRow';
+import { Figures } from './Figures';
 import { lineKey } from './lines';
 
 const VIEWS = ['toPay', 'settled', 'history'] as const;
@@ -32,8 +33,9 @@ export function FamilyAccount({ studentId }: { studentId: string }) {
     <>
       <ChildSwitcher />
       <AwaitingCardPayment />
-      {balance.loading && <Skeleton summary rows={0} />}
-      {balance.data && <BalanceCard studentId={studentId} balance={balance.data} />}
+      <Figures read={balance}>
+        {(figures) => <BalanceCard studentId={studentId} balance={figures} />}
+      </Figures>
       {balance.data && balance.data.creditKurus > 0 && (
         <Notice
           tone="accent"

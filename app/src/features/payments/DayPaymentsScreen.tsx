@@ -11,12 +11,12 @@ import {
   Row,
   Screen,
   SectionHeader,
-  Skeleton,
   Stack,
   StatCard,
   SummaryCard,
 } from '@/components';
 import { PagedList } from '@/components/data';
+import { Figures } from '@/features/billing/Figures';
 import { BranchFilter } from '@/features/institution/BranchFilter';
 import { useBranchId } from '@/features/institution/useBranches';
 import { useFormat } from '@/i18n/useFormat';
@@ -65,8 +65,9 @@ export function DayPaymentsScreen({ route, navigation }: ScreenProps<'DayPayment
           onPress={() => show(plusDays(date, 1))}
         />
       </Row>
-      {totals.loading && <Skeleton summary rows={2} />}
-      {totals.data && <DayTotals day={format.relativeDay(date, today)} totals={totals.data} />}
+      <Figures read={totals} rows={2}>
+        {(figures) => <DayTotals day={format.relativeDay(date, today)} totals={figures} />}
+      </Figures>
       <PayBackSection date={date} branchId={branchId} />
       <SectionHeader title={t('payments.day.payments')} />
     </>

@@ -28,7 +28,8 @@ export function SpendCreditSheet({ credit, onClose }: { credit: Credit; onClose:
   const usedKurus = Math.min(creditKurus, sumKurus(chosen, remainingOf));
 
   async function submit() {
-    const chargeIds = chosen.flatMap((line) => line.chargeIds);
+    const isAll = chosen.length === unpaid.data?.items.length;
+    const chargeIds = isAll ? undefined : chosen.flatMap((line) => line.chargeIds);
     if (await spend({ studentId, chargeIds })) onClose();
   }
 

@@ -11,7 +11,7 @@ export const en = {
     oneOff: 'One-off charge',
   },
   why: {
-    lesson: 'The lesson of {{date}} at {{time}}: {{duration}} at the hourly price.',
+    lesson: 'A lesson of {{duration}} on {{date}} at {{time}}, charged by the hour.',
     firstPackage: 'The plan’s first package of {{lessons}}.',
     package: 'Package no. {{number}}, of {{lessons}}. It began when the one before was used up.',
     instalment: 'Instalment {{number}} of the {{of}} that make up the fixed course fee.',
@@ -27,6 +27,7 @@ export const en = {
   staff: { charge: 'Charge', due: 'due {{date}}', dueToday: 'due today', dueDate: 'Due date' },
   family: { charge: 'Charge', due: 'due {{date}}', dueToday: 'due today', dueDate: 'Due date' },
   collect: 'Collect',
+  totalsFailed: 'The totals could not be loaded. Try again.',
   collections: {
     title: 'Collections',
     subtitle: 'Who has paid, who has not',
@@ -53,7 +54,7 @@ export const en = {
     total: 'Total {{amount}}',
     plan: 'Pricing plan',
     lastReminder: 'Last reminder',
-    openLesson: 'Open the lesson',
+    openLesson: 'Open lesson',
     openStudent: 'Student file',
     history: 'History',
   },
@@ -177,6 +178,7 @@ export const tr: typeof en = {
     dueDate: 'Son ödeme tarihi',
   },
   collect: 'Tahsil et',
+  totalsFailed: 'Toplamlar yüklenemedi. Yeniden deneyin.',
   collections: {
     title: 'Tahsilat',
     subtitle: 'Kim ödedi, kim ödemedi',

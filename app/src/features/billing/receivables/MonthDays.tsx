@@ -10,10 +10,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedRead } from '@/api/usePagedRead';
 import { useRead } from '@/api/useRead';
-import { IconButton, Notice, Row, SectionHeader, Skeleton, SummaryCard } from '@/components';
+import { IconButton, Notice, Row, SectionHeader, SummaryCard } from '@/components';
 import { useBranchId } from '@/features/institution/useBranches';
 import { useFormat } from '@/i18n/useFormat';
 import { CollectionList } from '../CollectionList';
+import { Figures } from '../Figures';
 import { MonthGrid } from './MonthGrid';
 import { expectedOf, outstandingOf, paidShareOf } from './receivable';
 
@@ -68,22 +69,27 @@ export function MonthDays({ month, onMonth, top }: MonthDaysProps) {
           </Row>
         }
       />
-      {receivables.loading && <Skeleton summary rows={0} />}
-      {total && (
-        <SummaryCard
-          label={t('charges.receivables.dueIn', { month: format.monthName(month) })}
-          value={format.money(expectedOf(total))}
-          progress={paidShareOf(total)}
-          note={t('charges.partPaid', { amount: format.percent(paidShareOf(total)) })}
-          noteRight={t('charges.left', { amount: format.money(outstandingOf(total)) })}
-        />
-      )}
-      <MonthGrid
-        month={month}
-        days={days}
-        chosen={day}
-        onChoose={(date) => setTapped(date === day ? undefined : date)}
-      />
+      <Figures read={receivables} rows={4}>
+        {() => (
+          <>
+            {total && (
+              <SummaryCard
+                label={t('charges.receivables.dueIn', { month: format.monthName(month) })}
+                value={format.money(expectedOf(total))}
+                progress={paidShareOf(total)}
+                note={t('charges.partPaid', { amount: format.percent(paidShareOf(total)) })}
+                noteRight={t('charges.left', { amount: format.money(outstandingOf(total)) })}
+              />
+            )}
+            <MonthGrid
+              month={month}
+              days={days}
+              chosen={day}
+              onChoose={(date) => setTapped(date === day ? undefined : date)}
+            />
+          </>
+        )}
+      </Figures>
       <SectionHeader
         title={day ? format.day(day) : t('charges.receivables.wholeMonth')}
         action={
