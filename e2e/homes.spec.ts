@@ -4,9 +4,17 @@ import { button, choose, expect, field, heading, shown, tab, test } from './supp
 
 const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
-test('a new owner is led through rooms, a teacher and a student to a first lesson', async ({ page, server, open }) => {
+test('a new owner is led through rooms, a teacher and a student to a first lesson', async ({
+  page,
+  server,
+  open,
+}) => {
   const owner = await server.signIn();
-  await owner.call('createInstitution', { name: 'Nota', branchName: 'Moda', ownerName: 'Selin Aydın' });
+  await owner.call('createInstitution', {
+    name: 'Nota',
+    branchName: 'Moda',
+    ownerName: 'Selin Aydın',
+  });
   await open(owner);
   await expect(heading(page, 'Hello, Selin')).toBeVisible();
   await expect(shown(page, 'Add a teacher and a student first')).toBeVisible();
@@ -27,7 +35,6 @@ test('a new owner is led through rooms, a teacher and a student to a first lesso
     await button(page, 'Back').click();
   }
   await expect(shown(page, '3 of 4')).toBeVisible();
-  await page.screenshot({ path: '/tmp/team/scratch/reports/steps.png' });
 
   await button(page, /Plan your first lesson/).click();
   await choose(page, 'Student', 'İpek Işık');
@@ -40,8 +47,13 @@ test('a new owner is led through rooms, a teacher and a student to a first lesso
   await expect(heading(page, 'First steps')).toBeHidden();
 });
 
-test('each figure of the dashboard opens its list, and follows the branch filter', async ({ page, school, open }) => {
-  const { owner, ipek, bora, book, bookBora, cancel, charge, collect } = await withTwoBranches(school);
+test('each figure of the dashboard opens its list, and follows the branch filter', async ({
+  page,
+  school,
+  open,
+}) => {
+  const { owner, ipek, bora, book, bookBora, cancel, charge, collect } =
+    await withTwoBranches(school);
   await collect([await charge(bora, 30_000, '2027-01-04')], 30_000);
   await charge(ipek, 90_000, '2027-01-02');
   await cancel(await book('2027-01-05T10:00'));
@@ -68,7 +80,11 @@ test('each figure of the dashboard opens its list, and follows the branch filter
   await expect(shown(page, 'No lessons today')).toBeVisible();
 });
 
-test('teacher, parent and student each find their own part at home, in one request', async ({ page, school, open }) => {
+test('teacher, parent and student each find their own part at home, in one request', async ({
+  page,
+  school,
+  open,
+}) => {
   const { deniz, ipek, bora, book, bookBora, cancel, charge, mark } = await withTwoBranches(school);
   await mark(await book('2026-12-21T10:00'), 'present');
   await mark(await book('2026-12-22T10:00'), 'absent');
@@ -79,7 +95,9 @@ test('teacher, parent and student each find their own part at home, in one reque
   await bookBora('2027-01-05T12:00');
   await charge(ipek, 90_000, '2027-01-02');
   const asked: string[] = [];
-  page.on('request', (request) => asked.push(...(request.url().match(/(?<=\/api\/)(?!me$|health$).*/) ?? [])));
+  page.on('request', (request) =>
+    asked.push(...(request.url().match(/(?<=\/api\/)(?!me$|health$).*/) ?? [])),
+  );
 
   await open(await school.join('teacher', { personId: deniz.id }));
   await expect(button(page, /Next lesson · Today.*15:00 – 16:00.*İpek Işık/)).toBeVisible();

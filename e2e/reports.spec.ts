@@ -2,7 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { withTwoBranches } from '../server/test/reports/twoBranches';
 import { button, choose, expect, shown, test } from './support/test';
 
-test('the report follows its branch and period, and is exported as it is shown', async ({ page, school, open }) => {
+test('the report follows its branch and period, and is exported as it is shown', async ({
+  page,
+  school,
+  open,
+}) => {
   const { owner, ipek, bora, book, mark, charge, collect } = await withTwoBranches(school);
   await collect([await charge(ipek, 125_050, '2026-12-15')], 100_000);
   await charge(ipek, 5_000, '2024-06-01', 'Eski borç');
@@ -11,8 +15,14 @@ test('the report follows its branch and period, and is exported as it is shown',
   await mark(await book('2027-01-03T10:00'), 'absent');
 
   async function downloadWith(label: string) {
-    const [download] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
-    return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
+    const [download] = await Promise.all([
+      page.waitForEvent('download'),
+      button(page, label).click(),
+    ]);
+    return {
+      name: download.suggestedFilename(),
+      text: await readFile(await download.path(), 'utf8'),
+    };
   }
 
   await open(owner, '/more');
@@ -27,7 +37,9 @@ test('the report follows its branch and period, and is exported as it is shown',
   await expect(shown(page, '₺1.250,50')).toBeVisible();
   expect(await downloadWith('Export CSV')).toEqual({
     name: 'kursiva-report-2026-08_2027-01.csv',
-    text: expect.stringMatching(/^\ufeffInstitution;.*Branch;Kadıköy\r\n.*Total;1250,50;1000,00\r\n/s),
+    text: expect.stringMatching(
+      /^\ufeffInstitution;.*Branch;Kadıköy\r\n.*Total;1250,50;1000,00\r\n/s,
+    ),
   });
   expect((await downloadWith('Export payments')).text).toContain('İpek Işık;Kadıköy;Payment;Cash');
   expect((await downloadWith('Export charges')).text).not.toMatch(/Eski borç|Bora/);
@@ -43,5 +55,8 @@ test('the report follows its branch and period, and is exported as it is shown',
   await button(page, 'Show report').click();
   await expect(page.getByRole('img', { name: /: collected/ })).toHaveCount(36);
   await button(page, 'Figures by month').click();
-  await expect(page.getByRole('row', { name: 'June 2024' }).getByRole('cell')).toHaveText(['₺50,00', '₺0,00']);
+  await expect(page.getByRole('row', { name: 'June 2024' }).getByRole('cell')).toHaveText([
+    '₺50,00',
+    '₺0,00',
+  ]);
 });

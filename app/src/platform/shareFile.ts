@@ -32,7 +32,7 @@ export async function shareFile(shared: SharedFile): Promise<void> {
   // Android's chosen app reads the file after the sheet has closed, so it is the next share that
   // deletes it.
   forgetSharedFile();
-  const file = new File(outbox(), shared.name.replace(/[\\/:*?"<>|%#]/g, '-'));
+  const file = new File(outbox().uri, shared.name.replace(/[\\/:*?"<>|%#]/g, '-'));
   file.create({ intermediates: true });
   file.write(shared.bytes);
   await shareAsync(file.uri, { mimeType: shared.type, dialogTitle: shared.name });

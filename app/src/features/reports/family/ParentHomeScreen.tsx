@@ -1,3 +1,4 @@
+import { RememberedCardPayment } from '@/features/payments/card/AwaitingCardPayment';
 import { useMembership } from '@/store/session';
 import { HomeScreen } from '../HomeScreen';
 import { ChildSwitcher } from './ChildSwitcher';
@@ -9,7 +10,16 @@ export function ParentHomeScreen() {
   const { institution } = useMembership();
   const { home, child } = useChosenChild();
   return (
-    <HomeScreen read={home} subtitle={institution.name} top={<ChildSwitcher namesOnlyChild />}>
+    <HomeScreen
+      read={home}
+      subtitle={institution.name}
+      top={
+        <>
+          <ChildSwitcher namesOnlyChild />
+          <RememberedCardPayment />
+        </>
+      }
+    >
       {({ children }) => {
         const chosen = children.find(({ id }) => id === child?.id);
         return chosen ? <Overview student={chosen} /> : <NoChildren />;
