@@ -34,7 +34,9 @@ const member = z.object({
   /** False for a student of a branch that is not the manager's, whose file and plan are closed to them. */
   inScope: z.boolean(),
   /** The member's live plan for this group. */
-  plan: plan.pick({ id: true, type: true, amountKurus: true, packageSize: true }).nullable(),
+  plan: plan
+    .pick({ id: true, type: true, amountKurus: true, packageSize: true, instalments: true })
+    .nullable(),
 });
 export type GroupMember = z.infer<typeof member>;
 

@@ -1,6 +1,7 @@
 import type { Group } from '@kursiva/core/contract/groups';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Card, ListRow, ProgressBar, Row, Text } from '@/components';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 import { SeatsTag } from './SeatsTag';
@@ -23,7 +24,7 @@ export function GroupCard({ group, branchName, onPress }: GroupCardProps) {
         bare
         leading={<Avatar icon="people" />}
         title={group.name}
-        subtitle={[group.teacherName, branchName].filter(Boolean).join(' · ')}
+        subtitle={dotted(group.teacherName, branchName)}
         trailing={
           <Text variant="strong" tabular>
             {t('groups.seats', { taken, capacity })}

@@ -7,6 +7,7 @@ import { useDisabledReason } from '@/api/useWrite';
 import { Button, IconButton, Screen, SummaryCard } from '@/components';
 import { LoadedScreen } from '@/components/data';
 import { useBranches } from '@/features/institution/useBranches';
+import { dotted } from '@/i18n/dotted';
 import type { ScreenProps } from '@/navigation/routes';
 import { AddMemberSheet } from './AddMemberSheet';
 import { GroupMembers } from './GroupMembers';
@@ -36,7 +37,7 @@ function LoadedGroup({ group, read }: { group: GroupDetail; read: Read<GroupDeta
     <Screen
       back
       title={group.name}
-      subtitle={[group.teacherName, branch?.name].filter(Boolean).join(' · ')}
+      subtitle={dotted(group.teacherName, branch?.name)}
       onRefresh={read.refresh}
       refreshing={read.refreshing}
       actions={

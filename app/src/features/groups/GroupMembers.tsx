@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { Avatar, Card, IconButton, ListRow, Row, SectionHeader, Stack, Tag } from '@/components';
 import { space } from '@/constants/theme';
-import { useFormat } from '@/i18n/useFormat';
+import { usePlanWords } from '@/features/billing/plans/usePlans';
 import { LeaveGroupSheet } from './LeaveGroupSheet';
 
 export function GroupMembers({ group }: { group: GroupDetail }) {
@@ -44,15 +44,10 @@ interface MemberRowProps {
 /** Leads to the member's plan, or to making one. */
 function MemberRow({ groupId, member, onLeave }: MemberRowProps) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const { price } = usePlanWords();
   const navigation = useNavigation();
   const { id: studentId, name, plan, inScope } = member;
-  const terms = plan
-    ? t(`groups.plan.${plan.type}`, {
-        amount: format.money(plan.amountKurus),
-        size: plan.packageSize,
-      })
-    : t('groups.setPlan');
+  const terms = plan ? price(plan) : t('groups.setPlan');
   const open = () =>
     plan
       ? navigation.navigate('StudentFile', { studentId, screen: 'StudentPlan' })

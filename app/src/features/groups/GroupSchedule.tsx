@@ -2,6 +2,7 @@ import type { GroupDetail, GroupScheduleEntry } from '@kursiva/core/contract/gro
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, SectionHeader, Tag, TimeBox } from '@/components';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 
@@ -52,7 +53,7 @@ function ScheduleRow({ entry, usualTeacher }: { entry: GroupScheduleEntry; usual
           ? t('groups.everyWeek', { weekday: format.weekday(start) })
           : format.relativeDay(start, today)
       }
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={dotted(...facts)}
       trailing={entry.isMakeup && <Tag tone="warning" label={t('groups.makeup')} />}
       onPress={() => navigation.navigate('LessonDetail', { lessonId: entry.lessonId })}
     />

@@ -23,12 +23,6 @@ export const en = {
   noMembersDetail: 'A student who joins gets a place in all of the group’s future lessons.',
   noPlan: 'No plan',
   otherBranch: 'Student of another branch',
-  plan: {
-    hourly: '{{amount}} an hour',
-    package: '{{amount}} per {{size}} lessons',
-    fixed: 'Course fee {{amount}}',
-    monthly: '{{amount}} a month',
-  },
 
   addMember: 'Add a member',
   addNamed: 'Add {{name}}',
@@ -94,12 +88,6 @@ export const tr: typeof en = {
   noMembersDetail: 'Katılan öğrenci, grubun gelecekteki tüm derslerine eklenir.',
   noPlan: 'Planı yok',
   otherBranch: 'Başka şubenin öğrencisi',
-  plan: {
-    hourly: 'Saatlik {{amount}}',
-    package: '{{size}} derslik paket {{amount}}',
-    fixed: 'Kurs ücreti {{amount}}',
-    monthly: 'Aylık {{amount}}',
-  },
 
   addMember: 'Gruba öğrenci ekle',
   addNamed: 'Ekle: {{name}}',

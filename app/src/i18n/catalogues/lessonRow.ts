@@ -13,7 +13,6 @@ export const en = {
     excused: '{{value}} excused',
   },
   noMarks: 'No attendance has been marked yet.',
-  deletedStudent: 'Deleted student',
 };
 
 export const tr: typeof en = {
@@ -31,5 +30,4 @@ export const tr: typeof en = {
     excused: '{{value}} mazeretli',
   },
   noMarks: 'Henüz yoklama alınmadı.',
-  deletedStudent: 'Silinmiş öğrenci',
 };

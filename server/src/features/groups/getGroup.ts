@@ -18,6 +18,7 @@ async function loadMembers({ db, scope }: MemberContext, groupId: string): Promi
         type: plans.type,
         amountKurus: plans.amountKurus,
         packageSize: plans.packageSize,
+        instalments: plans.instalments,
       },
     })
     .from(groupMembers)

@@ -10,7 +10,12 @@ export function usePlanWords() {
   const { t } = useTranslation();
   const { money } = useFormat();
 
-  function price({ type, amountKurus, packageSize, instalments }: Plan): string {
+  function price({
+    type,
+    amountKurus,
+    packageSize,
+    instalments,
+  }: Pick<Plan, 'type' | 'amountKurus' | 'packageSize' | 'instalments'>): string {
     const amount = money(amountKurus);
     if (type === 'fixed') return t('plans.price.fixed', { amount, count: instalments });
     const lessons = t('common.lessons', { count: packageSize ?? 0 });

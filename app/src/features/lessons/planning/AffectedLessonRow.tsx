@@ -1,6 +1,7 @@
 import type { AffectedLesson } from '@kursiva/core/contract/affectedLesson';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Tag, TimeBox } from '@/components';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 
 interface AffectedLessonRowProps {
@@ -24,8 +25,8 @@ export function AffectedLessonRow({ lesson, caption, fact }: AffectedLessonRowPr
     <ListRow
       bare
       leading={<TimeBox time={format.time(lesson.start)} caption={caption} />}
-      title={lesson.title || t('lessonRow.deletedStudent')}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      title={format.studentName(lesson.title)}
+      subtitle={dotted(...facts)}
       trailing={lesson.isMakeup && <Tag tone="warning" label={t('planning.makeup')} />}
     />
   );
