@@ -54,5 +54,5 @@ export function CollectionCard({ line, named, onCollect }: CollectionCardProps) 
 
 const styles = StyleSheet.create({
   oneRow: { flexDirection: 'row', alignItems: 'flex-start', gap: space.gutter },
-  actionsBeside: { width: 310 },
+  actionsBeside: { width: 350 },
 });
