@@ -1,13 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { call, PATIENCE_MS } from '@/api/client';
 import { HEARTBEAT_MS, keepInStep } from '@/api/keepInStep';
 import { usePagedRead } from '@/api/usePagedRead';
 import { skip, useRead } from '@/api/useRead';
+import { Text } from '@/components';
+import { CrashBoundary } from '@/navigation/CrashBoundary';
 import { useConnection } from '@/store/connection';
 import { markReadsStale, restoreReadCache, useReadCache } from '@/store/readCache';
 import { refusal, serve } from '../support/api';
-import { OnScreen, signInAs } from '../support/render';
+import { OnScreen, renderOnScreen, signInAs } from '../support/render';
 
 const wrapper = OnScreen;
 const readStudent = (options = {}) =>
@@ -107,6 +109,25 @@ test('a slow server counts as offline, and a failed read is asked again once it 
   await waitFor(() => expect(result.current.data).toEqual({ name: 'Ada' }));
   expect(useConnection.getState().offline).toBe(false);
   stop();
+});
+
+test('a screen that an outdated answer crashes is drawn from a fresh one on retry', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  function Name() {
+    return <Text>{useRead('getStudent', { id: 'ada' }).data?.name.trim()}</Text>;
+  }
+  serve({ getStudent: () => ({ fullName: 'Ada' }) });
+  renderOnScreen(
+    <CrashBoundary back={false}>
+      <Name />
+    </CrashBoundary>,
+  );
+  await screen.findByText('This screen could not be shown.');
+
+  serve({ getStudent: () => ({ name: 'Ada' }) });
+  fireEvent.press(screen.getByRole('button'));
+  expect(await screen.findByText('Ada')).toBeOnTheScreen();
+  logged.mockRestore();
 });
 
 describe('a list in pages', () => {

@@ -80,8 +80,8 @@ export function useEndpointForm<Name extends EndpointName, Values extends FieldV
 
   function show(refusal: Refusal) {
     const fields = refusal.fields ?? { [refusal.field ?? NOTICE]: refusal };
-    for (const { place, error } of errorsFor(fields)) {
-      setError(place as Path<Values>, error, { shouldFocus: true });
+    for (const [index, { place, error }] of errorsFor(fields).entries()) {
+      setError(place as Path<Values>, error, { shouldFocus: index === 0 });
     }
   }
 
