@@ -107,6 +107,8 @@ const scrolling: CSSProperties = {
   inset: 0,
   overflow: 'auto',
   overscrollBehavior: 'none',
+  scrollbarWidth: 'thin',
+  scrollbarColor: `${colors.muted} ${colors.page}`,
   scrollPaddingTop: 56,
   isolation: 'isolate',
 };

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { Screen, Skeleton, Stack, useIsWide } from '@/components';
 import { Loaded } from '@/components/data';
 import { space } from '@/constants/theme';
-import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNow } from '@/store/clock';
@@ -87,10 +86,7 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>) {
   return (
     <Screen
       title={t('calendar.title')}
-      subtitle={dotted(
-        format.dateRange(monday, plusDays(monday, 6)),
-        isWide && filters.teacher?.name,
-      )}
+      subtitle={format.dateRange(monday, plusDays(monday, 6))}
       actions={<CalendarActions {...controls} />}
       scroll={false}
       fullWidth

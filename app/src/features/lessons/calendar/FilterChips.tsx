@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, Row, Stack, useIsWide } from '@/components';
-import { space } from '@/constants/theme';
+import { Chip, ChipRow, PillSelect, useIsWide } from '@/components';
 import type { CalendarControls } from './CalendarActions';
 import { NO_ROOM, type CalendarView } from './useTimetable';
 
-/** A desk has room for every teacher; a phone shows only the filters that are on. */
+/** More teachers than this are searched for, rather than scrolled through. */
+const MOST_CHIPS = 8;
+
+/** A desk has room to choose a teacher; a phone shows only the filters that are on. */
 export function FilterChips({
   date,
   filters: { teachers = [], teacher, room },
@@ -13,7 +15,8 @@ export function FilterChips({
 }: CalendarControls) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isWide = useIsWide();
+  const offersTeachers = useIsWide() && teachers.length > 0;
+  if (!offersTeachers && !teacher && !room) return null;
 
   const removable = (name: string, without: CalendarView) => (
     <Chip
@@ -24,42 +27,39 @@ export function FilterChips({
       onPress={() => onChange(without)}
     />
   );
-  const away = teacher && (
-    <Chip
-      icon="swap-horizontal"
-      label={t('planning.away.title')}
-      onPress={() => navigation.navigate('TeacherAway', { teacherId: teacher.id, date })}
-    />
-  );
-
-  if (isWide && teachers.length > 0) {
-    return (
-      <Row gap={space.section} align="flex-start">
-        <Stack grow>
-          <ChipRow>
-            {room && removable(room, NO_ROOM)}
-            {[{ id: undefined, name: t('calendar.allTeachers') }, ...teachers].map(
-              ({ id, name }) => (
-                <Chip
-                  key={id ?? ''}
-                  label={name}
-                  selected={id === teacher?.id}
-                  onPress={() => onChange({ teacherId: id })}
-                />
-              ),
-            )}
-          </ChipRow>
-        </Stack>
-        {away && <ChipRow>{away}</ChipRow>}
-      </Row>
+  const chosen = teacher?.id ?? null;
+  const choose = (id: string | null) => onChange({ teacherId: id ?? undefined });
+  const options = [
+    { value: null, label: t('calendar.allTeachers') },
+    ...teachers.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  const teacherChoice =
+    teachers.length > MOST_CHIPS ? (
+      <PillSelect label={t('common.teacher')} options={options} value={chosen} onChange={choose} />
+    ) : (
+      options.map(({ value, label }) => (
+        <Chip
+          key={value ?? ''}
+          label={label}
+          selected={value === chosen}
+          onPress={() => choose(value)}
+        />
+      ))
     );
-  }
-  if (!teacher && !room) return null;
+
   return (
     <ChipRow>
-      {teacher && removable(teacher.name, { teacherId: undefined })}
+      {offersTeachers
+        ? teacherChoice
+        : teacher && removable(teacher.name, { teacherId: undefined })}
       {room && removable(room, NO_ROOM)}
-      {away}
+      {teacher && (
+        <Chip
+          icon="swap-horizontal"
+          label={t('planning.away.title')}
+          onPress={() => navigation.navigate('TeacherAway', { teacherId: teacher.id, date })}
+        />
+      )}
     </ChipRow>
   );
 }

@@ -33,6 +33,7 @@ export const GridColumn = memo(function GridColumn({
   const { hours, columnWidth } = scale;
   const { closure, live } = column;
   const name = column.teacher?.name ?? format.day(column.date);
+  const planHere = `${t('calendar.plan')}: ${name}`;
   const present = wallMinutes(now);
   const nowMinute = present - daySpan(column.date).from;
 
@@ -66,7 +67,7 @@ export const GridColumn = memo(function GridColumn({
           <Pressable
             key={slot.from}
             role="button"
-            aria-label={t('calendar.planAt', { column: name, time: timeAt(slot.from) })}
+            aria-label={`${planHere}, ${timeAt(slot.from)}`}
             // One stop a column is enough for the keyboard: the editor takes any time.
             tabIndex={index === 0 ? 0 : -1}
             onPress={() => onPlan(column, slot.from)}
