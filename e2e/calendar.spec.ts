@@ -131,6 +131,43 @@ test('a lesson and those following it are rescheduled from the teacher’s week'
   });
 });
 
+test('a student with two plans is asked which one bills the lesson', async ({
+  page,
+  school,
+  open,
+}) => {
+  await school.addTeacher('Deniz Aksoy');
+  const { id: studentId } = await school.addStudent('İpek Işık');
+  for (const [label, amountKurus] of Object.entries({ Piyano: 85_000, İngilizce: 60_000 })) {
+    await school.owner.call('createPlan', {
+      studentId,
+      type: 'hourly',
+      label,
+      amountKurus,
+      firstDue: '2027-01-04',
+    });
+  }
+
+  await open(school.owner, `/lessons/edit?studentId=${studentId}`);
+  await expect(shown(page, 'Choose the pricing plan first')).toBeVisible();
+  await choose(page, 'Pricing plan', 'Piyano');
+  await field(page, 'Duration').fill('50');
+  await button(page, 'Save lesson').click();
+  await expect(shown(page, 'Lesson saved')).toBeVisible();
+
+  const { items } = await school.owner.call('listLessons', {
+    from: '2027-01-04',
+    to: '2027-01-04',
+  });
+  await school.owner.call('markAttendance', {
+    id: items[0].id,
+    marks: [{ studentId, mark: 'present' }],
+  });
+  expect((await school.owner.call('listCharges', { studentId })).items).toMatchObject([
+    { amountKurus: 70_833 },
+  ]);
+});
+
 test.describe('on a phone set to Berlin', () => {
   test.use({ timezoneId: 'Europe/Berlin' });
 

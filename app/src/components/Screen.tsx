@@ -2,18 +2,11 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { createContext, use, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
-import { Row, useIsWide } from '@/components/layout';
+import { Row, useIsNarrow, useIsWide } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { colors, sizes, space } from '@/constants/theme';
 
@@ -77,7 +70,7 @@ export interface ScreenProps extends ScreenBodyProps {
 export function Screen({ title, subtitle, back, actions, footer, ...body }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const titles = useWindowDimensions().width < sizes.narrowBelow ? NARROW_TITLES : TITLES;
+  const titles = useIsNarrow() ? NARROW_TITLES : TITLES;
   const banners = use(ScreenBannersContext);
   const standsOnTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
   const band = [styles.band, !body.fullWidth && styles.readable];

@@ -18,7 +18,7 @@ export function SectionHeader({ title, action, trailing }: SectionHeaderProps) {
   const tone = action?.disabled ? 'secondary' : 'ink';
   return (
     <Row style={styles.header}>
-      <Text role="heading" aria-level={2} variant="section" grow>
+      <Text role="heading" aria-level={2} variant="section" grow style={styles.title}>
         {title}
       </Text>
       {typeof trailing === 'string' ? (
@@ -47,6 +47,7 @@ export function SectionHeader({ title, action, trailing }: SectionHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.target, marginTop: -space.tight, marginBottom: -10 },
+  title: { paddingVertical: 10 },
   action: {
     minHeight: sizes.target,
     minWidth: sizes.target,

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { FittedFigure } from '@/components/FittedFigure';
 import { Icon, type IconName } from '@/components/Icon';
-import { Row } from '@/components/layout';
+import { Row, useIsNarrow } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { space, type TextTone } from '@/constants/theme';
 
@@ -19,10 +19,11 @@ interface StatCardProps {
 
 /** A secondary figure. Two or more stand side by side in `Columns`. */
 export function StatCard({ label, value, note, icon, tone, onPress }: StatCardProps) {
+  const isNarrow = useIsNarrow();
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row gap={space.small}>
-        {icon && <Icon name={icon} size={18} tone={tone} />}
+        {icon && !isNarrow && <Icon name={icon} size={18} tone={tone} />}
         <Text variant="small" tone="secondary">
           {label}
         </Text>
@@ -38,5 +39,5 @@ export function StatCard({ label, value, note, icon, tone, onPress }: StatCardPr
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: space.hair },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: space.hair },
 });

@@ -13,6 +13,10 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= sizes.wideFrom;
 }
 
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < sizes.narrowBelow;
+}
+
 interface StackProps extends ViewProps {
   gap?: number;
   align?: ViewStyle['alignItems'];

@@ -18,6 +18,9 @@ export interface StepperProps extends FieldProps {
   disabled?: boolean;
 }
 
+/** The unit may stay after the number while it is edited. */
+const WHOLE_NUMBER = /^\s*(\d{1,4})[^\d.,]*$/;
+
 /** A whole number: stepped with the buttons, or typed when it is far away. */
 export function Stepper({
   value,
@@ -32,13 +35,14 @@ export function Stepper({
   const { t } = useTranslation();
   const [typed, setTyped] = useState<string | null>(null);
   const within = (number: number) => Math.min(Math.max(number, min), max);
-  const isWhole = (text: string) => /^\s*\d+\s*$/.test(text);
-  const isRefused = (typed && !isWhole(typed)) || within(value) !== value;
+  const digitsIn = (text: string) => WHOLE_NUMBER.exec(text)?.[1];
+  const isRefused = (typed && !digitsIn(typed)) || within(value) !== value;
 
   const type = (text: string) => {
     setTyped(text);
     // A number out of range goes to the form as typed, to be refused rather than quietly changed.
-    if (isWhole(text)) onChange(Number(text));
+    const digits = digitsIn(text);
+    if (digits) onChange(Number(digits));
   };
 
   const stepButton = (by: number) => (
@@ -61,11 +65,9 @@ export function Stepper({
       {...field}
       error={isRefused ? t('kit.between', { min, max }) : error}
       inputMode="numeric"
-      maxLength={typed === null ? undefined : String(max).length + 1}
       selectTextOnFocus
       value={typed ?? format?.(value) ?? String(value)}
       onChange={type}
-      onFocus={() => setTyped(String(value))}
       onBlur={() => setTyped(null)}
       leading={stepButton(-step)}
       trailing={stepButton(step)}

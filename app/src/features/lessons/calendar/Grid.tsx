@@ -88,7 +88,13 @@ function MeasuredGrid({
     ),
   };
 
-  const [first, setFirst] = useState(Math.floor(target.x / columnWidth));
+  const [first, setFirst] = useState(0);
+  const [targetKey, setTargetKey] = useState<string>();
+  // A jump draws its columns at once, rather than after the scroll has been reported.
+  if (targetKey !== target.key) {
+    setTargetKey(target.key);
+    setFirst(Math.floor(target.x / columnWidth));
+  }
   const fitting = Math.ceil(room / columnWidth);
   const start = within(first, columns.length - fitting);
   const from = Math.max(start - SPARE_COLUMNS, 0);
