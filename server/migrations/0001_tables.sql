@@ -291,6 +291,7 @@ CREATE TABLE "places" (
 	"mark" text,
 	"marked_by" uuid,
 	"marked_at" timestamp (3) with time zone,
+	"client_marked_at" timestamp (3) with time zone,
 	"revision" integer DEFAULT 0 NOT NULL,
 	"makeup_granted" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "places_key" PRIMARY KEY("lesson_id","student_id")

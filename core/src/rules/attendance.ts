@@ -11,6 +11,7 @@ interface StoredMark {
   revision: number;
   markedBy: string | null;
   markedAt: Date | null;
+  clientMarkedAt: Date | null;
 }
 
 interface ArrivingMark {
@@ -23,7 +24,11 @@ interface ArrivingMark {
 export function isOutdated(arriving: ArrivingMark, stored: StoredMark, now: Date): boolean {
   if (arriving.seenRevision !== undefined) return arriving.seenRevision !== stored.revision;
   if (!arriving.markedAt || !stored.markedAt) return false;
-  // A time in the future says nothing of the mark's age, so it overrules nobody else.
-  const clockIsWrong = arriving.markedAt.getTime() > now.getTime() + CLOCK_TOLERANCE_MS;
-  return clockIsWrong ? arriving.userId !== stored.markedBy : arriving.markedAt < stored.markedAt;
+  // A future `markedAt` is comparable only with timestamps from the same user's clock.
+  const skewMs = arriving.markedAt.getTime() - now.getTime();
+  if (arriving.userId !== stored.markedBy) {
+    return skewMs > CLOCK_TOLERANCE_MS || arriving.markedAt < stored.markedAt;
+  }
+  if (skewMs > 0 && stored.clientMarkedAt) return arriving.markedAt < stored.clientMarkedAt;
+  return arriving.markedAt < stored.markedAt;
 }

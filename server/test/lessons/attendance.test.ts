@@ -100,6 +100,14 @@ describe('a mark that waited on a phone', () => {
     expect(corrected.roster).toMatchObject([{ mark: 'absent' }]);
   });
 
+  test('from a clock that runs ahead does not overwrite that phone’s newer mark', async () => {
+    const { replay } = await arrange();
+    await replay({ markedAt: at('18:20') });
+    const absentAt = (time: string) => replay({ mark: 'absent', markedAt: at(time) });
+    expect(await absentAt('18:10')).toEqual({ mark: 'present', outdated: true });
+    expect(await absentAt('18:30')).toEqual({ mark: 'absent', outdated: false });
+  });
+
   test('is refused if its lesson has since been moved or cancelled', async () => {
     const { owner, teacher, lesson, queued, cancel } = await arrange();
     await owner.call('rescheduleLesson', { id: lesson.id, start: '2027-01-12T10:00' });

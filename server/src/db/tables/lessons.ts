@@ -85,6 +85,8 @@ export const places = pgTable(
     markedBy: userId(),
     /** Also set by clearing, so that an older mark cannot come back. */
     markedAt: instant(),
+    /** `markedAt` as the client sent it, not clamped to the server clock. */
+    clientMarkedAt: instant(),
     /** Counts the changes to the mark. */
     revision: integer().notNull().default(0),
     /** Staff granted a make-up for this excused absence. */

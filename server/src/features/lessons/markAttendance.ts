@@ -24,6 +24,7 @@ async function storeMarks({ db, now, userId }: MemberContext, { id, marks }: Mar
   await db.execute(sql`
     update places
     set mark = given.mark, marked_by = ${userId}, revision = revision + 1,
+      client_marked_at = given.marked_at,
       marked_at = least(${now}, greatest(coalesce(given.marked_at, ${now}), places.marked_at))
     from unnest(${arrayOf('uuid', column('studentId'))}, ${arrayOf('text', column('mark'))},
       ${arrayOf(
