@@ -209,7 +209,10 @@ export const lessonEndpoints = defineEndpoints({
       /** The lesson's start when the marks were made. */
       seenStart: moment.optional(),
     }),
-    answer: lessonDetail.extend({ outdatedStudentIds: z.array(id) }),
+    answer: lessonDetail.extend({
+      attendance: z.array(attendance.omit({ lesson: true })),
+      outdatedStudentIds: z.array(id),
+    }),
   },
   listUnmarkedLessons: {
     method: 'GET',

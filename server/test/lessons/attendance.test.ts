@@ -24,6 +24,21 @@ test('the last mark makes a lesson done, and clearing one makes it scheduled aga
   expect((await mark(lesson, null)).status).toBe('scheduled');
 });
 
+test('marking answers with the lesson’s attendance records', async () => {
+  const { book, addGroup, mark, ipek } = await createTimetable(server);
+  const lesson = await book({ groupId: (await addGroup()).id });
+  expect((await mark(lesson, 'absent')).attendance).toEqual([
+    {
+      id: expect.any(String),
+      lessonId: lesson.id,
+      studentId: ipek.id,
+      mark: 'absent',
+      markedBy: expect.any(String),
+      markedAt: expect.stringMatching(/^2027-01-04T.*\+03:00$/),
+    },
+  ]);
+});
+
 test('a mark for someone who is not on the roster refuses the whole request', async () => {
   const { owner, book, read, ipek, ada } = await createTimetable(server);
   const lesson = await book();

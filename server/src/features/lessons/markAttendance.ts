@@ -9,6 +9,7 @@ import { getLesson } from './getLesson';
 import { withdrawGrants } from './makeups/grants';
 import { settleLessons } from './settleLessons';
 import { findLesson, type StoredLesson } from './storedLessons';
+import { toAttendanceRecord } from './toAttendanceRecord';
 
 type Marking = Parsed<'markAttendance'>;
 
@@ -43,7 +44,8 @@ export async function markAttendance(
   if (lesson.status === 'cancelled') refuse('lesson_cancelled');
   if (wasMovedSince(lesson, input)) refuse('lesson_moved');
 
-  const roster = await db.select().from(places).where(eq(places.lessonId, lesson.id));
+  const loadRoster = () => db.select().from(places).where(eq(places.lessonId, lesson.id));
+  const roster = await loadRoster();
   const judged = input.marks.map((given) => {
     const place =
       roster.find(({ studentId }) => studentId === given.studentId) ??
@@ -63,6 +65,9 @@ export async function markAttendance(
   await settleLessons(context, [lesson.id]);
   return {
     ...(await getLesson(context, lesson)),
+    attendance: (await loadRoster()).flatMap(
+      (place) => toAttendanceRecord(place, context.zone) ?? [],
+    ),
     outdatedStudentIds: studentsOf(judged.filter(({ outdated }) => outdated)),
   };
 }

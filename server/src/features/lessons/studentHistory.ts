@@ -11,6 +11,7 @@ import { visibleLessons } from '../../db/scope';
 import { lessons, places } from '../../db/tables/lessons';
 import { hasEnded } from './listLessons';
 import { lessonCursor, loadLessons, toLessonPage } from './loadLessons';
+import { toAttendanceRecord } from './toAttendanceRecord';
 
 const RECENT_MARKS = 14;
 
@@ -95,11 +96,8 @@ export async function listStudentAttendance(
     );
   const placeIn = new Map(marked.map((place) => [place.lessonId, place]));
   const items = page.items.flatMap((lesson) => {
-    const place = placeIn.get(lesson.id);
-    if (!place?.mark) return [];
-    const { id, lessonId, studentId, mark, markedBy } = place;
-    const markedAt = place.markedAt && context.zone.momentOf(place.markedAt);
-    return { id, lessonId, studentId, mark, markedBy, markedAt, lesson };
+    const record = toAttendanceRecord(placeIn.get(lesson.id), context.zone);
+    return record ? { ...record, lesson } : [];
   });
   return { ...page, items, summary: await summariseAttendance(context, input.id) };
 }
