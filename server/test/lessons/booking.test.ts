@@ -186,6 +186,7 @@ test('bad input is refused with its cause, and nothing is stored', async () => {
     [{ durationMin: 241 }, 'too_large'],
     [{ start: '2027-02-30T10:00', repeatUntil: '2027-06-01' }, 'invalid_date'],
     [{ start: 'soon', repeatUntil: '2027-06-01' }, 'invalid_start'],
+    [{ start: `${MONDAY}T10:00:00+01:00` }, 'invalid_start'],
     [{ repeatUntil: 'June' }, 'invalid_date'],
     [{ repeatUntil: '2027-01-10' }, 'ends_before_start'],
     [{ repeatUntil: MONDAY, skipDates: [MONDAY] }, 'no_lesson_dates'],
