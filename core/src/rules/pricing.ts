@@ -27,6 +27,7 @@ export interface PlanTerms {
   firstMonthKurus: number | null;
   /** No package follows this one. */
   lastPackage: number | null;
+  endedOn?: LocalDate | null;
 }
 
 /** A done lesson at which the student was present or absent. */
@@ -70,11 +71,14 @@ export const packagesBegun = (countedLessons: number, size: number): number =>
 
 /** The package that is running, and how many of its lessons are used. */
 export function packageUse(
-  { packageSize, lastPackage }: Pick<PlanTerms, 'packageSize' | 'lastPackage'>,
+  { packageSize, lastPackage, endedOn }: Pick<PlanTerms, 'packageSize' | 'lastPackage' | 'endedOn'>,
   countedLessons: number,
 ): { number: number; used: number } | null {
   if (packageSize === null) return null;
-  const number = Math.min(Math.floor(countedLessons / packageSize) + 1, lastPackage ?? Infinity);
+  const running = endedOn
+    ? packagesBegun(countedLessons, packageSize)
+    : Math.floor(countedLessons / packageSize) + 1;
+  const number = Math.min(running, lastPackage ?? Infinity);
   return { number, used: Math.min(countedLessons - (number - 1) * packageSize, packageSize) };
 }
 
@@ -93,11 +97,16 @@ function lessonsOwed(terms: PlanTerms, { lessons }: PlanUse): OwedCharge[] {
     .filter((charge) => charge.amountKurus > 0);
 }
 
+/** An ended plan owes the renewals that were due by its end, and any that a lesson has begun. */
 function packagesOwed(terms: PlanTerms, { lessons }: PlanUse): OwedCharge[] {
   const size = terms.packageSize ?? Infinity;
   const renewalsDue = lessons
     .filter((_, index) => (index + 1) % size === 0)
-    .map((lastOfPackage) => plusDays(dateOf(lastOfPackage.start), DAYS_TO_PAY_RENEWAL));
+    .map((lastOfPackage) => plusDays(dateOf(lastOfPackage.start), DAYS_TO_PAY_RENEWAL))
+    .filter((dueDate, index) => {
+      const hasBegun = lessons.length > (index + 1) * size;
+      return !terms.endedOn || dueDate <= terms.endedOn || hasBegun;
+    });
   return [terms.firstDue, ...renewalsDue]
     .slice(0, terms.lastPackage ?? Infinity)
     .map((dueDate, index) => ({

@@ -194,6 +194,36 @@ describe('package', () => {
       `2027-01-09 160000 ${status}`,
     ]);
   });
+
+  test('ended, it still owes a renewal that was due by then', async () => {
+    const { id } = await desk.plan(ofTwo);
+    for (const day of [1, 2]) await desk.hold(`2027-01-0${day}T10:00`);
+    server.clock.set('2027-01-10T09:00:00+03:00');
+    await desk.owner.call('endPlan', { id });
+
+    expect((await desk.ledger())[1]).toBe('2027-01-09 160000 overdue');
+  });
+
+  test('ended, it takes a lesson before its end that is marked late, and none after', async () => {
+    const { id } = await desk.plan(ofTwo);
+    for (const day of [1, 2]) await desk.hold(`2027-01-0${day}T10:00`);
+    await desk.owner.call('endPlan', { id });
+    expect(await use()).toEqual({ number: 1, used: 2, renews: false });
+    await desk.hold('2027-01-03T10:00');
+    const later = await desk.hold('2027-01-05T10:00');
+
+    expect((await desk.ledger())[1]).toBe('2027-01-09 160000 pending');
+    expect(await desk.unpriced()).toEqual([later.id]);
+  });
+
+  test('ended and resumed, it keeps "Do not renew"', async () => {
+    const { id } = await desk.plan(ofTwo);
+    await desk.owner.call('updatePlan', { id, renews: false });
+    await desk.owner.call('endPlan', { id });
+    await desk.owner.call('resumePlan', { id });
+
+    expect(await use()).toMatchObject({ renews: false });
+  });
 });
 
 describe('which plan a lesson uses', () => {

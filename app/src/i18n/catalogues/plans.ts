@@ -116,6 +116,8 @@ export const en = {
     message:
       'All up to today stays owed. Later lessons are “Not priced” unless another plan takes them.',
     unpaid: 'Unpaid now: {{amount}}.',
+    unusedRenewal:
+      'No lesson of the newest package has been used. If its charge is not yet due, it becomes void, and anything paid on it becomes credit.',
     done: 'Plan ended',
   },
   resume: {
@@ -298,6 +300,8 @@ export const tr: typeof en = {
     title: 'Bu plan bugün bitirilsin mi?',
     message:
       'Bugüne kadarki borç kalır. Başka bir plan yoksa sonraki derslerin ücreti belirsiz kalır.',
+    unusedRenewal:
+      'Son paketten hiç ders kullanılmadı. Vadesi gelmediyse alacağı iptal edilir, ödenmiş tutar varsa fazla ödeme olur.',
     unpaid: 'Şu an ödenmemiş: {{amount}}.',
     done: 'Plan bitirildi',
   },

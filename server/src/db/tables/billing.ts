@@ -38,7 +38,7 @@ export const plans = pgTable(
     instalments: integer().notNull(),
     firstDue: localDate().notNull(),
     firstMonthKurus: kurus(),
-    /** Set by "Do not renew" and by ending: no package follows this one. */
+    /** Set by "Do not renew": no package follows this one. */
     lastPackage: integer(),
     /** The 1st of the next month to charge, while a monthly plan runs. */
     nextMonthOn: localDate(),

@@ -1,41 +1,32 @@
 import type { LeavingSummary } from '@kursiva/core/contract/students';
 import { sumKurus } from '@kursiva/core/rules/money';
-import { packagesBegun } from '@kursiva/core/rules/pricing';
 import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { InstitutionContext, MemberContext } from '../../context';
+import { isAnyOf } from '../../db/queries';
 import { visibleMoney } from '../../db/scope';
 import { charges, plans } from '../../db/tables/billing';
 import { billPlans } from './billPlans';
 import { isUnpaid, remainingKurus } from './moneySql';
-import { countedLessons } from './planSql';
 import { voidCharges } from './voidCharges';
 
-/** Ends plans today. A package renewal that no lesson has begun is no longer owed. */
+/** Ends plans today. A renewal that is not yet due, and that no lesson has begun, becomes void. */
 export async function endPlansWhere(
   context: InstitutionContext,
   where: SQL | undefined,
 ): Promise<number> {
   const { db, today } = context;
   const running = await db
-    .select({
-      id: plans.id,
-      packageSize: plans.packageSize,
-      lastPackage: plans.lastPackage,
-      counted: countedLessons,
-    })
+    .select({ id: plans.id })
     .from(plans)
     .where(and(eq(plans.institutionId, context.institution.id), isNull(plans.endedOn), where));
   const planIds = running.map((plan) => plan.id);
 
   // A month that has begun is owed even if the sweep has not reached it yet.
   await billPlans(context, planIds);
-  for (const { id, packageSize, counted, ...plan } of running) {
-    const lastPackage = plan.lastPackage ?? (packageSize && packagesBegun(counted, packageSize));
-    await db
-      .update(plans)
-      .set({ endedOn: today, nextMonthOn: null, lastPackage })
-      .where(eq(plans.id, id));
-  }
+  await db
+    .update(plans)
+    .set({ endedOn: today, nextMonthOn: null })
+    .where(isAnyOf(plans.id, planIds));
   await billPlans(context, planIds);
   return running.length;
 }

@@ -46,7 +46,7 @@ export function EndPlanButton({ plan }: { plan: Plan }) {
 
   async function end() {
     const effect = hasUnusedRenewal(plan)
-      ? t('plans.detail.renewalDropped')
+      ? t('plans.end.unusedRenewal')
       : t('plans.end.unpaid', { amount: money(plan.chargedKurus - plan.paidKurus) });
     const isSure = await confirm({
       title: t('plans.end.title'),

@@ -60,10 +60,7 @@ export async function resumePlan(
   await checkPlanMayRun(context, plan);
 
   const nextMonthOn = plan.type === 'monthly' ? firstDayOf(monthOf(today)) : null;
-  await db
-    .update(plans)
-    .set({ endedOn: null, lastPackage: null, nextMonthOn })
-    .where(eq(plans.id, id));
+  await db.update(plans).set({ endedOn: null, nextMonthOn }).where(eq(plans.id, id));
   await db
     .update(charges)
     .set({ voidCause: 'not_owed' })

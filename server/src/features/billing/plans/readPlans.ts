@@ -51,7 +51,8 @@ export type FoundPlan = Awaited<ReturnType<typeof selectPlans>>[number];
 function toPlan(row: FoundPlan): Plan {
   const { lastPackage, createdAt, ...plan } = row;
   const use = packageUse(row, row.countedLessons);
-  return { ...plan, packageUse: use && { ...use, renews: lastPackage === null } };
+  const renews = lastPackage === null && plan.endedOn === null;
+  return { ...plan, packageUse: use && { ...use, renews } };
 }
 
 export async function findPlan(context: MemberContext, planId: string): Promise<FoundPlan> {
