@@ -311,6 +311,45 @@ describe('which plan a lesson uses', () => {
     expect(await desk.ledger()).toEqual(['2027-02-28 42500 pending']);
   });
 
+  describe('a private make-up for a group lesson uses the group’s plan', () => {
+    async function bookGroupLesson() {
+      const classmate = await desk.school.addStudent('Ada');
+      const { id: groupId } = await desk.group([classmate.id]);
+      return { groupId, lesson: await desk.book('2027-01-14T10:00', { groupId }) };
+    }
+
+    async function joinWithMonthlyPlan(groupId: string) {
+      await desk.owner.call('addGroupMember', { id: groupId, studentId: desk.studentId });
+      await desk.plan({ type: 'monthly', groupId, amountKurus: 150_000 });
+    }
+
+    async function holdMakeup() {
+      const { items } = await desk.owner.call('listMakeups', { studentId: desk.studentId });
+      await desk.hold('2027-01-12T10:00', { makeupItemIds: [items[0]!.id] });
+    }
+
+    test('if it is held before the group lesson is done', async () => {
+      const { owner, studentId } = desk;
+      const { groupId, lesson } = await bookGroupLesson();
+      await joinWithMonthlyPlan(groupId);
+      await desk.mark(lesson, 'excused');
+      await owner.call('grantMakeup', { lessonId: lesson.id, studentId, reason: 'Sınav' });
+      await holdMakeup();
+
+      expect(await desk.unpriced()).toEqual([]);
+    });
+
+    test('if the student joined after the cancellation', async () => {
+      const { groupId, lesson } = await bookGroupLesson();
+      await desk.plan({ type: 'hourly' });
+      await desk.owner.call('cancelLesson', { id: lesson.id, reason: 'Kar' });
+      await joinWithMonthlyPlan(groupId);
+      await holdMakeup();
+
+      expect(await desk.ledger()).toEqual(['2027-01-04 150000 pending']);
+    });
+  });
+
   test('undoing a cancellation leaves the plan open again', async () => {
     const lesson = await desk.book('2027-01-05T10:00');
     await desk.owner.call('cancelLesson', { id: lesson.id, reason: 'Yanlışlıkla' });

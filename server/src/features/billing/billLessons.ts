@@ -1,4 +1,4 @@
-import { settlePlan } from '@kursiva/core/rules/planChoice';
+import { settlePlan, type PlanOnOffer } from '@kursiva/core/rules/planChoice';
 import { and, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
 import type { InstitutionContext } from '../../context';
 import { isAnyOf } from '../../db/queries';
@@ -8,6 +8,14 @@ import { billPlans } from './billPlans';
 import { isPlanOfPlace, isUsedUp } from './planSql';
 
 type Place = Awaited<ReturnType<typeof loadPlaces>>[number];
+
+/** The student's roster place in the lesson that a make-up replaces. */
+interface ReplacedPlace {
+  start: string;
+  groupId: string | null;
+  planId: string | null;
+  settledAs: string | null;
+}
 
 /**
  * Follows any change to these lessons' marks, status, roster or time: settles each place's plan, and
@@ -62,9 +70,13 @@ function loadPlaces({ db }: InstitutionContext, lessonIds: readonly string[]) {
       planId: placePlans.planId,
       settledAs: placePlans.settledAs,
       countedAt: placePlans.countedAt,
-      replacedPlanId: sql<string | null>`(
-        select lost.plan_id from place_plans lost
-        where lost.lesson_id = ${lessons.makeupOfId} and lost.student_id = ${places.studentId})`,
+      replaced: sql<ReplacedPlace | null>`(
+        select json_build_object('start', lost.start, 'groupId', lost.group_id,
+          'planId', lost_plan.plan_id, 'settledAs', lost_plan.settled_as)
+        from lessons lost
+        left join place_plans lost_plan
+          on lost_plan.lesson_id = lost.id and lost_plan.student_id = ${places.studentId}
+        where lost.id = ${lessons.makeupOfId})`,
     })
     .from(places)
     .innerJoin(lessons, eq(lessons.id, places.lessonId))
@@ -92,9 +104,27 @@ async function loadPlanChoice({ db, zone }: InstitutionContext, unsettled: reado
     .where(and(isAnyOf(plans.studentId, studentIds), eq(plans.removed, false)));
   const onOffer = rows.map((plan) => ({ ...plan, madeOn: zone.dateOf(plan.createdAt) }));
 
-  return (place: Place) =>
-    settlePlan(
-      { ...place, date: zone.dateOf(place.start), chosenPlanId: place.planId },
-      onOffer.filter((plan) => plan.studentId === place.studentId),
+  /** The replaced place is unsettled if its lesson is not done yet, or was cancelled before the student joined. */
+  function findReplacedPlanId({ replaced }: Place, studentPlans: PlanOnOffer[]): string | null {
+    if (!replaced) return null;
+    if (replaced.settledAs) return replaced.planId;
+    const date = zone.dateOf(new Date(replaced.start));
+    return settlePlan(
+      { date, groupId: replaced.groupId, chosenPlanId: replaced.planId, replacedPlanId: null },
+      studentPlans,
     );
+  }
+
+  return (place: Place) => {
+    const studentPlans = onOffer.filter((plan) => plan.studentId === place.studentId);
+    return settlePlan(
+      {
+        date: zone.dateOf(place.start),
+        groupId: place.groupId,
+        chosenPlanId: place.planId,
+        replacedPlanId: findReplacedPlanId(place, studentPlans),
+      },
+      studentPlans,
+    );
+  };
 }

@@ -41,8 +41,8 @@ export async function addToGroupLessons(
     select id, start, ${studentId} from lessons where ${isAnyOf(lessons.id, lessonIds)}
     on conflict do nothing`);
   await addBookings(context, lessonIds);
+  // No `settleLessons` here: the student's plan for the group is created only after joining.
   await openItemsFor(context, lessonIds);
-  await settleLessons(context, lessonIds);
 }
 
 /** Takes a student off these rosters and withdraws their open items for them. */
