@@ -3,6 +3,7 @@ import { flag } from '@kursiva/core/contract/fields';
 import type { Services } from '@kursiva/server/context';
 import { sweep } from '@kursiva/server/sweep';
 import express, { Router, type RequestHandler } from 'express';
+import { setTimeout } from 'node:timers/promises';
 import { z } from 'zod';
 import type { MovableClock } from './clock';
 import { controlPage } from './controlPage';
@@ -29,6 +30,19 @@ export function control<Input>(
       else response.json(answer);
     },
   ];
+}
+
+const DELIVERY_TIMEOUT_MS = 3000;
+const POLL_INTERVAL_MS = 10;
+
+/** Waits for SMS that the worker claimed before the sweep. The timeout covers claims left by a crash. */
+async function waitForClaimedSms({ db }: Services): Promise<void> {
+  const timeout = AbortSignal.timeout(DELIVERY_TIMEOUT_MS);
+  while (!timeout.aborted) {
+    const claimed = await db.execute('select from sms_messages where claimed_at is not null');
+    if (claimed.rows.length === 0) return;
+    await setTimeout(POLL_INTERVAL_MS);
+  }
 }
 
 export function devControls(
@@ -62,6 +76,7 @@ export function devControls(
     '/sweep',
     control(z.object({}), async () => {
       await sweep(services);
+      await waitForClaimedSms(services);
       return {};
     }),
   );
