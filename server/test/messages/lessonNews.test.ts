@@ -52,3 +52,35 @@ test('a parent who heard of a cancellation hears that it was undone', async () =
     expect.stringContaining('ders yapılacak'),
   ]);
 });
+
+test.each([
+  ['2027-01-12 cancel', ['8 Ocak Cuma 15:00 dersi iptal edildi']],
+  ['2027-01-09 2027-01-10', ['8 Ocak Cuma 15:00 yerine 10 Ocak Pazar 15:00']],
+  ['2027-01-09 2027-01-08', []],
+  ['cancel restore', []],
+  ['cancel restore cancel', ['8 Ocak Cuma 15:00 dersi iptal edildi']],
+  ['2027-01-09 cancel restore', ['8 Ocak Cuma 15:00 yerine 9 Ocak Cumartesi 15:00']],
+])('queued changes (%s) are merged into their net change', async (steps, expectedTexts) => {
+  const { owner, lesson, texts } = await createFamily(server);
+  const { id } = await lesson('2027-01-08T15:00');
+  server.clock.set('2027-01-04T21:30:00+03:00');
+  for (const step of steps.split(' ')) {
+    if (step === 'cancel') await owner.call('cancelLesson', { id, reason: 'Kar' });
+    else if (step === 'restore') await owner.call('restoreLesson', { id });
+    else await owner.call('rescheduleLesson', { id, start: `${step}T15:00` });
+  }
+  await sweepAt(server, '2027-01-05T09:00');
+  expect(texts()).toEqual(expectedTexts.map((text) => expect.stringContaining(text)));
+});
+
+test('a student who has left is not texted about an old group lesson that is moved ahead', async () => {
+  const { owner, branchId, teacher, student, lesson, texts } = await createFamily(server);
+  const group = { name: 'Koro', branchId, teacherId: teacher.id, capacity: 4 };
+  const { id: groupId } = await owner.call('createGroup', group);
+  await owner.call('addGroupMember', { id: groupId, studentId: student.id });
+  const { id } = await lesson('2027-01-02T15:00', { groupId, studentId: null });
+  await owner.call('letStudentLeave', { id: student.id, instalmentsNotDue: 'keep' });
+  await owner.call('rescheduleLesson', { id, start: '2027-01-06T15:00' });
+  await sweepAt(server, '2027-01-05T16:00');
+  expect(texts()).toEqual([]);
+});

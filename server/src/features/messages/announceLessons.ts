@@ -6,6 +6,7 @@ import type { InstitutionContext } from '../../context';
 import { arrayOf } from '../../db/queries';
 import { familyOf, staffOf, teacherOf } from './notifications/audience';
 import { draftLessonSms, findAffectedRecipients } from './sms/lessonSms';
+import { mergeQueuedChanges, type ChangeTopic } from './sms/mergeQueuedChanges';
 import { queueSms } from './sms/queueSms';
 
 const NOTIFICATION_OF = {
@@ -80,7 +81,7 @@ async function notify(
 
 async function textParents(
   context: InstitutionContext,
-  topic: Exclude<LessonNews, 'makeup_booked'>,
+  topic: ChangeTopic,
   known: readonly KnownLesson[],
 ) {
   const { services, now } = context;
@@ -89,8 +90,9 @@ async function textParents(
     start && start > now && start.getTime() <= now.getTime() + DAYS_TOLD_BY_SMS * DAY_MS;
   const knownStarts = Object.fromEntries(known.map(({ id, start }) => [id, start.getTime()]));
   const recipients = await findAffectedRecipients(context, topic, knownStarts);
-  const drafts = [...groupBy(recipients, (row) => row.parentId).values()]
+  const changes = await mergeQueuedChanges(context, topic, recipients);
+  const drafts = [...groupBy(changes, (row) => `${row.parentId}:${row.topic}`).values()]
     .filter((rows) => rows.some((row) => isSoon(row.start) || isSoon(row.formerStart)))
-    .map((rows) => draftLessonSms(context, topic, rows));
+    .map((rows) => draftLessonSms(context, rows[0].topic, rows));
   await queueSms(context, drafts);
 }

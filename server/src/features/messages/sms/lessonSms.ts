@@ -12,7 +12,7 @@ import { subjectsOf, type SmsDraft } from './queueSms';
 import { reachableParent, recipientColumns } from './recipients';
 import { lessonText } from './texts';
 
-/** One row for each lesson, student on its roster and parent who takes SMS, earliest first. */
+/** One row for each lesson, enrolled student on its roster and parent who takes SMS, earliest first. */
 export function findLessonRecipients(db: Db, where: SQL | undefined) {
   return db
     .select({
@@ -23,7 +23,7 @@ export function findLessonRecipients(db: Db, where: SQL | undefined) {
     })
     .from(lessons)
     .innerJoin(places, eq(places.lessonId, lessons.id))
-    .innerJoin(students, eq(students.id, places.studentId))
+    .innerJoin(students, and(eq(students.id, places.studentId), students.active))
     .innerJoin(parentLinks, eq(parentLinks.studentId, places.studentId))
     .innerJoin(parents, reachableParent)
     .where(where)
@@ -57,6 +57,7 @@ export async function findAffectedRecipients(
   return recipients.flatMap((recipient) => {
     const known = new Date(knownStarts[recipient.lessonId] ?? recipient.start);
     const hasMoved = known.getTime() !== recipient.start.getTime();
+    if (topic === 'cancelled') return known > now ? { ...recipient, start: known } : [];
     if (topic === 'moved') {
       const isAhead = known > now || recipient.start > now;
       return hasMoved && isAhead ? { ...recipient, formerStart: known } : [];
