@@ -111,4 +111,10 @@ async function addDocuments(owner: Caller, { students, parents }: OpenedSchool) 
       { file: new File([contract], 'Kayıt sözleşmesi.pdf') },
     );
   }
+  const report = await readFile(new URL('healthReport.png', import.meta.url));
+  await owner.call(
+    'uploadDocument',
+    { id: inTurn(students, 0).id, kind: 'health' },
+    { file: new File([report], 'Sağlık raporu.png') },
+  );
 }

@@ -7,10 +7,12 @@ import { sweep } from '@kursiva/server/sweep';
 import { signIn } from '../caller';
 import type { DevServer } from '../server/startDevServer';
 import { TEST_LOGINS } from '../server/testLogins';
+import { acceptHolidays } from './acceptHolidays';
 import { addLooseEnds } from './addLooseEnds';
 import { BRANCHES, inTurn, SCHOOL } from './cast';
 import { openSchool } from './openSchool';
 import { playDay } from './playDay';
+import { addFailedReminder, addRetriedCardPayment } from './providerFailures';
 
 /** Sets the server's clock back, lives through the months up to its present by the API, and returns the five members. */
 export async function createDemoSchool(server: DevServer, historyDays = 98) {
@@ -30,6 +32,7 @@ export async function createDemoSchool(server: DevServer, historyDays = 98) {
   });
   await extendTrial(services, institution.id, age - 1);
   const owner = user.as(membership.id);
+  await acceptHolidays(owner, today);
   const school = await openSchool(owner, branch.id, firstMonday);
 
   async function invite(
@@ -59,6 +62,10 @@ export async function createDemoSchool(server: DevServer, historyDays = 98) {
     clock.set(daysAgo > 0 ? zone.instantOf(at(date, '21:00')) : present);
     if (date.endsWith('-01')) await sweep(services);
     await playDay(owner, date, daysAgo, clock.now());
+    if (daysAgo === 1) {
+      await addRetriedCardPayment(server, members, inTurn(school.students, 0).id, date);
+      await addFailedReminder(server, owner);
+    }
   }
   await addLooseEnds(owner, members.teacher, school, today);
   await sweep(services);
