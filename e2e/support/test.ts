@@ -1,18 +1,12 @@
 import type { Language } from '@kursiva/core/rules/language';
-import { test as base, expect, type ConsoleMessage, type Page } from '@playwright/test';
+import { test as base, expect, type Page } from '@playwright/test';
 import type { Caller } from '../../dev/caller';
 import { createSchool, type School } from '../../server/test/support/school';
 import { START, startTestServer, type TestServer } from '../../server/test/support/testServer';
+import { collectConsoleErrors, isApi, openApp, redirectApiRequests } from './browser';
 import { METRO_URL, WEB_BUILD } from './exportApp';
 
 export { expect };
-
-const isApi = (url: URL) => url.pathname.startsWith('/api/');
-
-/** Chromium logs each refusal and each cut connection, which are the app's daily business. */
-const isFault = (message: ConsoleMessage) =>
-  message.type() === 'error' &&
-  !(/status of 4\d\d|net::ERR_/.test(message.text()) && message.location().url.includes('/api/'));
 
 interface Fixtures {
   /** A new institution with its owner and one branch. */
@@ -39,17 +33,10 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
       server.clock.set(START);
       server.outbox.smsOutcome = 'accepted';
       await server.query('delete from rate_limits');
-      const metroUrl = METRO_URL;
-      if (metroUrl) {
-        await context.route(isApi, (route) =>
-          route.continue({ url: route.request().url().replace(metroUrl, server.url) }),
-        );
-      }
-      const faults: string[] = [];
-      context.on('console', (message) => isFault(message) && faults.push(message.text()));
-      context.on('weberror', (failure) => faults.push(String(failure.error().stack)));
+      await redirectApiRequests(context, server.url);
+      const errors = collectConsoleErrors(context);
       await provide();
-      expect(faults, 'errors in the console').toEqual([]);
+      expect(errors, 'errors in the console').toEqual([]);
     },
     { auto: true },
   ],
@@ -57,23 +44,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   school: async ({ server }, provide) => provide(await createSchool(server)),
 
   open: ({ page }, provide) =>
-    provide(async (caller, path = '/', language = 'en') => {
-      const saved = (state: object) => JSON.stringify({ state, version: 0 });
-      const account = await caller.call('getAccount', {});
-      await page.goto('/api/health');
-      await page.evaluate(
-        (items) => {
-          localStorage.clear();
-          Object.assign(localStorage, items);
-        },
-        {
-          'kursiva.token': caller.token,
-          'kursiva.session': saved({ account, membershipId: caller.membershipId }),
-          'kursiva.preferences': saved({ language }),
-        },
-      );
-      await page.goto(path);
-    }),
+    provide((caller, path = '/', language = 'en') => openApp(page, caller, path, language)),
 });
 
 /** Makes the server unreachable, also across a reload, until the result is called. */
