@@ -3,6 +3,8 @@ import type { ChargeOrigin } from '../rules/pricing';
 import { defineEndpoints, defineRefusals, STAFF, STAFF_AND_FAMILY } from './endpoint';
 import {
   amountKurus,
+  computedDate,
+  computedMonth,
   count,
   id,
   kurus,
@@ -37,7 +39,7 @@ export const chargeOrigin = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('lesson'), lessonId: id, start: moment, durationMin: count }),
   z.object({ kind: z.literal('package'), number: count, size: count }),
   z.object({ kind: z.literal('instalment'), number: count, of: count }),
-  z.object({ kind: z.literal('month'), month: localMonth }),
+  z.object({ kind: z.literal('month'), month: computedMonth }),
   /** The description is empty once the student is deleted. */
   z.object({ kind: z.literal('one_off'), description: z.string() }),
 ]) satisfies z.ZodType<ChargeOrigin>;
@@ -58,7 +60,7 @@ export const charge = chargeTitle.extend({
   branchId: id,
   amountKurus: kurus,
   paidKurus: kurus,
-  dueDate: localDate,
+  dueDate: computedDate,
   status: z.enum(CHARGE_STATUSES),
   ...reminderState.shape,
   cardPaymentUnderWay: z.boolean(),
@@ -99,7 +101,7 @@ export const balance = z.object({
   unpaidKurus: kurus,
   overdueKurus: kurus,
   overdueCount: count,
-  nextDueDate: localDate.nullable(),
+  nextDueDate: computedDate.nullable(),
   creditKurus: kurus,
 });
 export type Balance = z.infer<typeof balance>;
@@ -114,7 +116,7 @@ export const statementEntry = z.object({
   struck: z.boolean(),
   /** Unpaid less credit, after this entry. */
   balanceKurus: kurus,
-  charge: chargeTitle.extend({ dueDate: localDate }).nullable(),
+  charge: chargeTitle.extend({ dueDate: computedDate }).nullable(),
   method: z.enum(PAYMENT_METHODS).nullable(),
 });
 export type StatementEntry = z.infer<typeof statementEntry>;

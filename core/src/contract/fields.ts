@@ -59,7 +59,17 @@ export const localDateTime = z
   })
   .overwrite((value) => value.slice(0, 16));
 
-export const moment = z.iso.datetime({ offset: true }).refine(inKnownYears, 'invalid_date');
+// For response fields computed from an input, which may fall after 2099: a plan's last instalment.
+export const computedDate = z.iso.date();
+export const computedMonth = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
+export const computedDateTime = z.iso.datetime({ local: true, precision: -1 });
+
+/** The bounds on year, fraction and UTC offset keep a timestamp within what PostgreSQL parses. */
+const STORABLE_TIMESTAMP = /^[12][^.]+(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):\d\d)$/;
+
+export const moment = z.iso
+  .datetime({ offset: true })
+  .refine((value) => STORABLE_TIMESTAMP.test(value), 'invalid_date');
 
 /** An amount that a user enters. */
 export const amountKurus = z

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { count, id, localDate, moment } from './fields';
+import { computedDate, count, id, moment } from './fields';
 
 export const MARKS = ['present', 'absent', 'excused'] as const;
 export const mark = z.enum(MARKS);
@@ -65,7 +65,7 @@ export type MakeupItem = z.infer<typeof makeupItem>;
 export const lessonDetail = lesson.extend({
   branchName: z.string(),
   /** `removable` counts what removing this lesson and the following would take. */
-  series: z.object({ lastDate: localDate, removable: count }).nullable(),
+  series: z.object({ lastDate: computedDate, removable: count }).nullable(),
   /** The items that this lesson caused or, for a make-up, those that it was booked for. */
   makeups: z.array(makeupItem),
   /** Of the lessons that `makeups` name, those that the caller may open. */
@@ -75,7 +75,7 @@ export type LessonDetail = z.infer<typeof lessonDetail>;
 
 export const clash = z.object({
   /** The date of the lesson that cannot be booked, as `skipDates` takes it. */
-  date: localDate,
+  date: computedDate,
   /** That lesson, if it is already stored. */
   forLessonId: id.nullable(),
   /** Who or what is busy. */
@@ -98,9 +98,9 @@ export const clashesOf = (refusal: Record<string, unknown>): Clash[] =>
 export const bookingCheck = z.object({
   clashes: z.array(clash),
   /** The date of each lesson that saving would book, clashing ones too. */
-  dates: z.array(localDate),
+  dates: z.array(computedDate),
   /** New weeks of a series are `skipped`; any other lesson is only warned of. */
-  closedDays: z.array(z.object({ date: localDate, name: z.string(), skipped: z.boolean() })),
+  closedDays: z.array(z.object({ date: computedDate, name: z.string(), skipped: z.boolean() })),
 });
 export type BookingCheck = z.infer<typeof bookingCheck>;
 

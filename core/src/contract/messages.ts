@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoints, defineRefusals, ROLES, STAFF } from './endpoint';
-import { count, id, ids, kurus, localDate, moment, nothing, pageFields, pageOf } from './fields';
+import { computedDate, count, id, ids, kurus, moment, nothing, pageFields, pageOf } from './fields';
 
 export const SMS_KINDS = ['lesson', 'payment', 'overdue', 'invite'] as const;
 export type SmsKind = (typeof SMS_KINDS)[number];
@@ -55,7 +55,7 @@ export const notification = z.object({
   lessonId: id.nullable(),
   start: moment.nullable(),
   chargeId: id.nullable(),
-  dueDate: localDate.nullable(),
+  dueDate: computedDate.nullable(),
   paymentId: id.nullable(),
   amountKurus: kurus.nullable(),
   createdAt: moment,

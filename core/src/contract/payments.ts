@@ -4,6 +4,7 @@ import { defineEndpoints, defineRefusals, STAFF, STAFF_AND_FAMILY } from './endp
 import {
   amountKurus,
   clearable,
+  computedDate,
   id,
   ids,
   kurus,
@@ -47,7 +48,7 @@ export const payment = z.object({
   parts: z.array(paymentPart),
   /** Each charge that its money has been on, with how much of it is there now. */
   allocations: z.array(
-    chargeTitle.extend({ chargeId: id, studentId: id, dueDate: localDate, amountKurus: kurus }),
+    chargeTitle.extend({ chargeId: id, studentId: id, dueDate: computedDate, amountKurus: kurus }),
   ),
 });
 export type Payment = z.infer<typeof payment>;

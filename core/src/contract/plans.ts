@@ -5,6 +5,7 @@ import { defineEndpoints, defineRefusals, STAFF, STAFF_AND_FAMILY } from './endp
 import {
   amountKurus,
   clearable,
+  computedDate,
   count,
   id,
   ids,
@@ -30,7 +31,7 @@ export const plan = z.object({
   instalments: count,
   firstDue: localDate,
   firstMonthKurus: kurus.nullable(),
-  endedOn: localDate.nullable(),
+  endedOn: computedDate.nullable(),
   /** Takes new lessons: it has not ended, nor is it a last package that is used up. */
   live: z.boolean(),
   /** The running package: `used` of `packageSize`. */
@@ -114,7 +115,7 @@ export const planEndpoints = defineEndpoints({
         z.object({
           origin: chargeOrigin,
           amountKurus: kurus,
-          dueDate: localDate,
+          dueDate: computedDate,
           /** A month that is charged when it begins. */
           later: z.boolean(),
         }),
