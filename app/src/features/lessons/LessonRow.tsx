@@ -61,11 +61,7 @@ export function LessonRow({ lesson: stored, studentId, dated }: LessonRowProps) 
           caption={dated ? format.shortDate(lesson.start, today) : undefined}
         />
       }
-      title={
-        studentId
-          ? format.relativeDay(lesson.start, today)
-          : format.studentName(lesson.title)
-      }
+      title={studentId ? format.relativeDay(lesson.start, today) : format.studentName(lesson.title)}
       subtitle={facts.filter(Boolean).join(' · ') || format.duration(lesson.durationMin)}
       trailing={state && <Tag label={t(`lessonRow.${state}`)} tone={LESSON_TONES[state]} />}
       onPress={() => navigation.navigate('LessonDetail', { lessonId: lesson.id })}
