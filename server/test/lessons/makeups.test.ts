@@ -189,3 +189,18 @@ describe('a granted make-up', () => {
     expect(await items()).toMatchObject([{ studentId: ipek.id, reason: 'Raporlu' }]);
   });
 });
+
+test('an excused make-up cannot be marked present once its lost lesson is restored', async () => {
+  const { owner, lose, bookMakeup, mark, ipek } = await createTimetable(server);
+  const { lost, itemIds } = await lose();
+  const makeup = await bookMakeup(itemIds);
+  await mark(makeup, 'excused');
+  await owner.call('grantMakeup', { lessonId: makeup.id, studentId: ipek.id, reason: 'Sınav' });
+  await owner.call('restoreLesson', { id: lost.id });
+
+  const refusal = await owner.refusal('markAttendance', {
+    id: makeup.id,
+    marks: [{ studentId: ipek.id, mark: 'present' }],
+  });
+  expect(refusal.code).toBe('makeup_not_owed');
+});

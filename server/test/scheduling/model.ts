@@ -184,6 +184,7 @@ export function setMark(model: Model, lesson: Lesson, studentId: string, mark: M
   refuseIf(lesson.cancelled, 'lesson_cancelled');
   const place = placeOf(lesson, studentId)!;
   if (place.granted && mark !== place.mark) {
+    refuseIf(!itemFor(model, lesson, studentId), 'makeup_not_owed');
     refuseIf(!isOpen(itemFor(model, lesson, studentId)), 'makeup_in_use');
     stopOwing(model, lesson, studentId);
     place.granted = false;

@@ -1,6 +1,6 @@
 import type { Parsed } from '@kursiva/core/contract';
 import type { MakeupItem } from '@kursiva/core/contract/lessonRecords';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { MemberContext } from '../../../context';
 import { found, isAnyOf } from '../../../db/queries';
 import { makeupItems, places } from '../../../db/tables/lessons';
@@ -62,8 +62,10 @@ export async function withdrawGrants(
 ): Promise<void> {
   if (studentIds.length === 0) return;
   const granted = itemsFor(lesson, studentIds);
-  const taken = await db.$count(makeupItems, and(granted, ne(makeupItems.status, 'open')));
-  if (taken > 0) refuse('makeup_in_use');
+  const items = await db.select({ status: makeupItems.status }).from(makeupItems).where(granted);
+  if (items.some(({ status }) => status !== 'open')) refuse('makeup_in_use');
+  // A make-up's item is deleted when its lost lesson is restored; counting both would bill twice.
+  if (items.length < studentIds.length) refuse('makeup_not_owed');
 
   await db.update(places).set({ makeupGranted: false }).where(placesIn(lesson, studentIds));
   if (lesson.makeupOfId) {
