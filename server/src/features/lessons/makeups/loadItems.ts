@@ -44,7 +44,7 @@ export async function loadItems(
     .leftJoin(newLessons, eq(newLessons.id, makeupItems.newLessonId))
     .leftJoin(rooms, eq(rooms.id, makeupItems.proposedRoomId))
     .where(and(where, visibleItems(scope)))
-    .orderBy(makeupItems.createdAt, students.name);
+    .orderBy(makeupItems.createdAt, students.name, makeupItems.id);
 
   return rows.map(({ item, studentName, lessonStart, newLessonStart, proposedRoom }) => ({
     id: item.id,
