@@ -276,6 +276,11 @@ export const lessonRefusals = defineRefusals({
     en: 'This branch has no room named {{room}}.',
     tr: 'Bu şubede böyle bir derslik yok: {{room}}.',
   },
+  group_removed: {
+    status: 409,
+    en: 'This group has been removed, so it can have no future lessons.',
+    tr: 'Bu grup kaldırıldığı için ileri tarihli dersi olamaz.',
+  },
   group_in_other_branch: {
     status: 409,
     en: 'This group belongs to another branch.',

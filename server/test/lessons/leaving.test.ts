@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { sharedServer } from '../support/sharedServer';
 import { createTimetable, MONDAY } from './timetable';
 
@@ -44,6 +44,67 @@ test('undoing a cancellation does not seat someone who left the group meanwhile'
 
   const { roster } = await owner.call('restoreLesson', { id: lost.id });
   expect(roster.map(({ name }) => name)).toEqual(['Bora Tan', 'İpek Işık']);
+});
+
+describe('a past lesson with a student who has left', () => {
+  const PAST_START = '2027-01-02T10:00';
+
+  async function createPastGroupLesson() {
+    const school = await createTimetable(server);
+    const { owner, ipek, ada } = school;
+    const group = await school.addGroup([ipek, ada]);
+    return {
+      ...school,
+      lesson: await school.book({ groupId: group.id, start: PAST_START }),
+      endEnrolment: () => owner.call('letStudentLeave', { id: ipek.id, instalmentsNotDue: 'keep' }),
+    };
+  }
+
+  async function createPastMakeup() {
+    const school = await createPastGroupLesson();
+    const itemIds = (await school.cancel(school.lesson)).makeups.map(({ id }) => id);
+    return { ...school, makeup: await school.bookMakeup(itemIds, { start: PAST_START }) };
+  }
+
+  const expectedItems = [
+    { studentName: 'Ada Yılmaz', status: 'open', closedReason: null },
+    { studentName: 'İpek Işık', status: 'closed', closedReason: '' },
+  ];
+
+  test('gives them a closed item when it is cancelled', async () => {
+    const { lesson, endEnrolment, cancel } = await createPastGroupLesson();
+    await endEnrolment();
+    expect((await cancel(lesson)).makeups).toMatchObject(expectedItems);
+  });
+
+  test('closes their item if it is a make-up that is removed', async () => {
+    const { owner, makeup, endEnrolment, items } = await createPastMakeup();
+    await endEnrolment();
+    await owner.call('removeLesson', { id: makeup.id });
+    expect(await items()).toMatchObject(expectedItems);
+  });
+
+  test('can be restored for the group although their item is closed', async () => {
+    const { owner, lesson, endEnrolment, cancel } = await createPastGroupLesson();
+    await cancel(lesson);
+    await endEnrolment();
+    const restored = await owner.call('restoreLesson', { id: lesson.id });
+    expect(restored).toMatchObject({ status: 'scheduled', makeups: [] });
+  });
+
+  test('drops them when it is moved into the future', async () => {
+    const { owner, lesson, endEnrolment } = await createPastGroupLesson();
+    await endEnrolment();
+    const moved = await owner.call('rescheduleLesson', { id: lesson.id, start: `${MONDAY}T10:00` });
+    expect(moved.roster).toMatchObject([{ name: 'Ada Yılmaz' }]);
+  });
+
+  test('cannot be moved if it is a make-up', async () => {
+    const { owner, makeup, endEnrolment } = await createPastMakeup();
+    await endEnrolment();
+    const change = { id: makeup.id, start: `${MONDAY}T10:00` };
+    expect((await owner.refusal('rescheduleLesson', change)).code).toBe('student_left');
+  });
 });
 
 test('deleting a student erases the reasons that concern or name them, and no others', async () => {

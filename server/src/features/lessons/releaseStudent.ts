@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { InstitutionContext } from '../../context';
 import { isAnyOf } from '../../db/queries';
 import { makeupItems } from '../../db/tables/lessons';
-import { closeItems, reopenItems } from './makeups/itemChanges';
+import { closeItems, reopenItems, STUDENT_LEFT_REASON } from './makeups/itemChanges';
 import { removeLessons } from './removeLessons';
 import { dropFromLessons } from './rosters';
 import { idsOf, isScheduled, selectLessons } from './storedLessons';
@@ -28,6 +28,6 @@ export async function releaseStudent(
   const removedIds = await removeLessons(context, aloneIds);
   return {
     lessonsRemoved: removedIds.length + sharedIds.length,
-    makeupsClosed: await closeItems(context, theirItems, ''),
+    makeupsClosed: await closeItems(context, theirItems, STUDENT_LEFT_REASON),
   };
 }

@@ -9,6 +9,8 @@ import { closedDaysMet } from './draftLessons';
 import { findClashes } from './findClashes';
 import { loadLesson, loadLessonsById } from './loadLessons';
 import { afterMove, moveLessons, slotOf } from './moveLessons';
+import { revalidateFutureLessons } from './revalidateFutureLessons';
+import { dropInactiveStudents } from './rosters';
 import {
   findLesson,
   idsOf,
@@ -20,11 +22,14 @@ import {
 
 type LessonChange = Parsed<'rescheduleLesson'>;
 
-/** The lesson that was edited, and each lesson that the edit reaches as it would be afterwards. */
+/**
+ * The lesson that was edited, and each lesson that the edit reaches as it would be afterwards.
+ * `pastLessonIds` are the reached lessons that start before now, prior to the edit.
+ */
 export async function draftReschedule(
   context: MemberContext,
   change: LessonChange,
-): Promise<{ edited: StoredLesson; moved: StoredLesson[] }> {
+): Promise<{ edited: StoredLesson; moved: StoredLesson[]; pastLessonIds: string[] }> {
   const { zone } = context;
   const { start, durationMin, teacherId, room } = change;
   const edited = await findLesson(context, change.id);
@@ -32,7 +37,8 @@ export async function draftReschedule(
   if (reached.length === 0) requireScheduled(edited);
   if (teacherId || start)
     await findBookableTeacher(context, teacherId ?? edited.teacherId, edited.branchId);
-  if (start && edited.studentId) await requireEnrolled(context, [edited.studentId]);
+  const hasFixedRoster = edited.studentId !== null || edited.makeupOfId !== null;
+  if (start && hasFixedRoster) await requireEnrolled(context, edited.studentIds);
   const roomId = room === undefined ? undefined : await findRoomId(context, edited.branchId, room);
 
   function newStartOf({ seriesWeek }: StoredLesson): Date | undefined {
@@ -46,7 +52,8 @@ export async function draftReschedule(
       afterMove(lesson, { start: newStartOf(lesson), durationMin, teacherId, roomId }),
     )
     .filter((lesson) => !change.skipDates.includes(zone.dateOf(lesson.start)));
-  return { edited, moved };
+  const pastLessonIds = idsOf(reached.filter((lesson) => lesson.start < context.now));
+  return { edited, moved, pastLessonIds };
 }
 
 export async function checkReschedule(
@@ -70,9 +77,13 @@ export async function rescheduleLesson(
   context: MemberContext,
   change: LessonChange,
 ): Promise<Answer<'rescheduleLesson'>> {
-  const { moved } = await draftReschedule(context, change);
+  const { moved, pastLessonIds } = await draftReschedule(context, change);
   if (moved.length === 0) refuse('no_lesson_dates', { field: 'skipDates' });
   await moveLessons(context, moved);
+  if (pastLessonIds.length > 0) {
+    await revalidateFutureLessons(context, pastLessonIds);
+    await dropInactiveStudents(context, pastLessonIds);
+  }
   return {
     ...(await loadLesson(context, change.id)),
     lessons: await loadLessonsById(context, idsOf(moved)),

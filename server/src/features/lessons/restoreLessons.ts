@@ -1,19 +1,23 @@
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { isAnyOf } from '../../db/queries';
-import { teachers } from '../../db/tables/institution';
 import { lessons } from '../../db/tables/lessons';
 import { refuse } from '../../http/refuse';
 import { announceLessons } from '../messages/announceLessons';
-import { requireTeachingAt } from './bookable';
 import { addBookings } from './bookings';
 import { refuseClashes } from './findClashes';
 import { getLesson } from './getLesson';
 import { scheduleItemsFor, withdrawItemsOf } from './makeups/itemChanges';
 import { slotOf } from './moveLessons';
 import { unlinkFromClosedDays } from './planning/closedDayLinks';
+import { revalidateFutureLessons } from './revalidateFutureLessons';
 import { settleLessons } from './settleLessons';
 import { findLesson, selectLessons } from './storedLessons';
+
+/** Such an item cannot be reopened, so it must not block the rest of the group. */
+const isClosedItemOfInactiveMember = sql`(
+  lessons.group_id is not null and lessons.makeup_of_id is null and item.closed_reason is not null
+  and not (select active from students where students.id = place.student_id))`;
 
 /** Cancelled, and every item that the cancellation put in the pool is still open. */
 export const isRestorable = sql`(lessons.status = 'cancelled' and not exists (
@@ -21,24 +25,13 @@ export const isRestorable = sql`(lessons.status = 'cancelled' and not exists (
   left join makeup_items item on item.lesson_id = coalesce(lessons.makeup_of_id, lessons.id)
     and item.student_id = place.student_id
   where place.lesson_id = lessons.id and not place.makeup_granted
-    and item.status is distinct from 'open'))`;
+    and item.status is distinct from 'open' and not ${isClosedItemOfInactiveMember}))`;
 
-/** While a lesson was cancelled, its teacher, its room or a member of its group may have gone. */
-async function catchUpFutureLessons({ db, now }: MemberContext, lessonIds: readonly string[]) {
-  const future = and(isAnyOf(lessons.id, lessonIds), gte(lessons.start, now));
-  const taught = await db
-    .selectDistinct({ teacher: teachers, branchId: lessons.branchId })
-    .from(lessons)
-    .innerJoin(teachers, eq(teachers.id, lessons.teacherId))
-    .where(future);
-  for (const { teacher, branchId } of taught) requireTeachingAt(teacher, branchId);
-
-  await db.execute(sql`
-    update lessons set room_id = null from rooms
-    where ${future} and rooms.id = lessons.room_id and rooms.removed`);
+/** Removes students who left the group while its future lessons were cancelled. */
+async function dropFormerMembers({ db, now }: MemberContext, lessonIds: readonly string[]) {
   await db.execute(sql`
     delete from places using lessons
-    where ${future} and places.lesson_id = lessons.id
+    where ${isAnyOf(lessons.id, lessonIds)} and lessons.start >= ${now} and places.lesson_id = lessons.id
       and lessons.group_id is not null and lessons.makeup_of_id is null
       and not exists (select from group_members member
         where member.group_id = lessons.group_id and member.student_id = places.student_id)`);
@@ -53,7 +46,8 @@ export async function restoreLessons(context: MemberContext, lessonIds: string[]
   if (blocked) refuse(blocked.makeupOfId ? 'makeup_not_owed' : 'makeup_in_use');
 
   await withdrawItemsOf(context, lessonIds);
-  await catchUpFutureLessons(context, lessonIds);
+  await revalidateFutureLessons(context, lessonIds);
+  await dropFormerMembers(context, lessonIds);
   const restored = await selectLessons(context, chosen);
   await refuseClashes(context, restored.map(slotOf));
 

@@ -1,7 +1,8 @@
-import { and, eq, gte, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, ne, not, sql } from 'drizzle-orm';
 import type { InstitutionContext, MemberContext } from '../../context';
 import { isAnyOf } from '../../db/queries';
 import { lessons, makeupItems, places } from '../../db/tables/lessons';
+import { students } from '../../db/tables/students';
 import { addBookings, syncBookings } from './bookings';
 import { refuseClashes } from './findClashes';
 import { openItemsFor } from './makeups/itemChanges';
@@ -85,4 +86,19 @@ export async function dropFromGroupLessons(
   studentId: string,
 ): Promise<void> {
   await dropFromLessons(context, idsOf(await lessonsAhead(context, groupId)), studentId);
+}
+
+/** Takes students who have left the institution off those of `lessonIds` that are in the future. */
+export async function dropInactiveStudents(
+  context: InstitutionContext,
+  lessonIds: readonly string[],
+): Promise<void> {
+  const inactivePlaces = await context.db
+    .select({ lessonId: places.lessonId, studentId: places.studentId })
+    .from(places)
+    .innerJoin(students, and(eq(students.id, places.studentId), not(students.active)))
+    .where(and(isAnyOf(places.lessonId, lessonIds), gte(places.lessonStart, context.now)));
+  for (const { lessonId, studentId } of inactivePlaces) {
+    await dropFromLessons(context, [lessonId], studentId);
+  }
 }

@@ -1,18 +1,33 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../../context';
 import { isAnyOf } from '../../../db/queries';
 import { lessons, makeupItems, places } from '../../../db/tables/lessons';
 
 export const NO_PROPOSAL = { proposedStart: null, proposedRoomId: null };
 
+/** The `closedReason` of an item whose student has left the institution. */
+export const STUDENT_LEFT_REASON = '';
+
+/** An item without a lesson is open, unless its student has left and so cannot be booked. */
+function getUnscheduledState(studentId: SQLWrapper) {
+  const isEnrolled = sql`(select active from students where students.id = ${studentId})`;
+  return {
+    status: sql`case when ${isEnrolled} then 'open' else 'closed' end`,
+    closedReason: sql`case when ${isEnrolled} then null else ${STUDENT_LEFT_REASON} end`,
+  };
+}
+
 /** One item for each place of the cancelled ones among these lessons. A make-up owes nothing new. */
 export async function openItemsFor(
   { db, now }: Context,
   lessonIds: readonly string[],
 ): Promise<void> {
+  const { status, closedReason } = getUnscheduledState(places.studentId);
   await db.execute(sql`
-    insert into makeup_items (institution_id, branch_id, lesson_id, student_id, reason, created_at)
-    select institution_id, branch_id, lessons.id, places.student_id, cancel_reason, ${now}
+    insert into makeup_items (institution_id, branch_id, lesson_id, student_id, reason, created_at,
+      status, closed_reason)
+    select institution_id, branch_id, lessons.id, places.student_id, cancel_reason, ${now},
+      ${status}, ${closedReason}
     from lessons join places on places.lesson_id = lessons.id
     where ${isAnyOf(lessons.id, lessonIds)} and status = 'cancelled' and makeup_of_id is null
     on conflict (lesson_id, student_id) do nothing`);
@@ -46,7 +61,7 @@ export async function scheduleItemsFor(
 export async function reopenItems({ db }: Context, where: SQL | undefined): Promise<void> {
   await db
     .update(makeupItems)
-    .set({ status: 'open', newLessonId: null, closedReason: null })
+    .set({ ...getUnscheduledState(makeupItems.studentId), newLessonId: null })
     .where(where);
 }
 

@@ -9,6 +9,7 @@ import { closedDays } from '../../../db/tables/closedDays';
 import { findClashes } from '../findClashes';
 import { slotOf } from '../moveLessons';
 import { isRestorable, restoreLessons } from '../restoreLessons';
+import { hasRemovedGroup } from '../revalidateFutureLessons';
 import { idsOf, selectLessons, type StoredLesson } from '../storedLessons';
 import { loadAffectedLessons } from './affectedLessons';
 import { linkToClosedDays } from './closedDayLinks';
@@ -33,7 +34,7 @@ const findClosedDay = async (context: MemberContext, id: string) =>
 
 const cancelledBy = (day: ClosedDay) =>
   sql`lessons.id in (select lesson_id from closed_day_lessons where closed_day_id = ${day.id})
-    and not exists (select from groups gone where gone.id = lessons.group_id and gone.removed)`;
+    and not ${hasRemovedGroup}`;
 
 interface Verdict {
   lesson: StoredLesson;
