@@ -174,6 +174,13 @@ describe('monthly', () => {
     expect(await desk.ledger({ status: 'unpaid' })).toEqual(['2027-01-31 200000 pending']);
   });
 
+  test('removing a replaced plan lets its successor charge the month', async () => {
+    const { id } = await desk.plan({ ...terms(), amountKurus: 2_000_000 });
+    await desk.plan({ ...terms(), otherPlan: 'ends' });
+    await desk.owner.call('removePlan', { id });
+    expect(await desk.ledger({ status: 'unpaid' })).toEqual(['2027-01-31 200000 pending']);
+  });
+
   test('months wholly inside an ended trial are never charged', async () => {
     const { id } = desk.school.institution;
     await server.query('update institutions set activated = false where id = $1', [id]);

@@ -1,8 +1,8 @@
 import type { Answer, Parsed } from '@kursiva/core/contract';
 import type { Plan } from '@kursiva/core/contract/plans';
 import { firstDayOf, monthOf } from '@kursiva/core/rules/dates';
-import { packagesBegun } from '@kursiva/core/rules/pricing';
-import { and, eq } from 'drizzle-orm';
+import { chargesOwed, packagesBegun } from '@kursiva/core/rules/pricing';
+import { and, desc, eq, gte } from 'drizzle-orm';
 import type { MemberContext } from '../../../context';
 import { charges, placePlans, plans } from '../../../db/tables/billing';
 import { refuse } from '../../../http/refuse';
@@ -10,6 +10,7 @@ import { billPlans } from '../billPlans';
 import { endPlansWhere } from '../endPlans';
 import { isDue } from '../moneySql';
 import { voidCharges } from '../voidCharges';
+import { writeDifference } from '../writeDifference';
 import { checkPlanMayRun } from './createPlan';
 import { findPlan, readPlan, type FoundPlan } from './readPlans';
 
@@ -69,13 +70,42 @@ export async function resumePlan(
   return readPlan(context, id);
 }
 
+/** Frees the months that `removed` charged, and bills those that a later plan had to skip. */
+async function releaseMonths(context: MemberContext, removed: FoundPlan): Promise<void> {
+  const { db, today } = context;
+  if (removed.type !== 'monthly' || !removed.groupId) return;
+  const released = await db
+    .update(charges)
+    .set({ monthlyGroupId: null })
+    .where(eq(charges.planId, removed.id))
+    .returning({ key: charges.key });
+  const successors = await db
+    .select()
+    .from(plans)
+    .where(
+      and(
+        eq(plans.studentId, removed.studentId),
+        eq(plans.groupId, removed.groupId),
+        eq(plans.removed, false),
+        gte(plans.createdAt, removed.createdAt),
+      ),
+    )
+    .orderBy(desc(plans.createdAt));
+  const owed = successors.flatMap((plan) =>
+    chargesOwed(plan, { lessons: [], today: plan.endedOn ?? today })
+      .filter((charge) => released.some(({ key }) => key === charge.key))
+      .map((charge) => ({ ...charge, planId: plan.id })),
+  );
+  await writeDifference(context, owed, []);
+}
+
 /** Leaves things as if the plan had never been made, and whatever was paid under it as credit. */
 export async function removePlan(
   context: MemberContext,
   { id }: Parsed<'removePlan'>,
 ): Promise<Answer<'removePlan'>> {
   const { db, scope, today } = context;
-  await findPlan(context, id);
+  const plan = await findPlan(context, id);
   const standing = await db
     .select({ id: charges.id, branchId: charges.branchId })
     .from(charges)
@@ -85,8 +115,6 @@ export async function removePlan(
   }
   const standingIds = standing.map((charge) => charge.id);
   await voidCharges(context, standingIds, 'plan_removed');
-  // Frees its months for the plan that takes its place.
-  await db.update(charges).set({ monthlyGroupId: null }).where(eq(charges.planId, id));
   await db
     .update(placePlans)
     .set({ planId: null, uncovered: false })
@@ -95,5 +123,6 @@ export async function removePlan(
     .update(plans)
     .set({ removed: true, endedOn: today, nextMonthOn: null })
     .where(eq(plans.id, id));
+  await releaseMonths(context, plan);
   return {};
 }
