@@ -52,7 +52,9 @@ export const leavingSummary = z.object({
   makeupsClosed: count,
   /** Unpaid, and owed whatever is chosen for the instalments. */
   arrearsKurus: kurus,
+  /** Includes instalments that were paid in advance. */
   instalmentsNotDue: count,
+  /** The unpaid part of those instalments. */
   instalmentsNotDueKurus: kurus,
 });
 export type LeavingSummary = z.infer<typeof leavingSummary>;

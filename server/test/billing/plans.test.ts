@@ -48,6 +48,17 @@ describe('fixed', () => {
     expect((await desk.balance()).unpaidKurus).toBe(100_000);
   });
 
+  test('voiding on leaving turns instalments paid in advance into credit', async () => {
+    const id = desk.studentId;
+    await desk.plan({ ...inThree, firstDue: '2027-01-04' });
+    await desk.collect(await desk.charges(), 100_000);
+    const preview = await desk.owner.call('previewLeaving', { id });
+    await desk.owner.call('letStudentLeave', { id, instalmentsNotDue: 'void' });
+
+    expect(preview).toMatchObject({ instalmentsNotDue: 2, instalmentsNotDueKurus: 0 });
+    expect((await desk.balance()).creditKurus).toBe(66_666);
+  });
+
   test('leaving a group voids only that group’s later instalments, and resuming brings them back', async () => {
     const { id } = await desk.group();
     const member = { id, studentId: desk.studentId };

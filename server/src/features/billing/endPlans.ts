@@ -1,12 +1,12 @@
 import type { LeavingSummary } from '@kursiva/core/contract/students';
 import { sumKurus } from '@kursiva/core/rules/money';
-import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { InstitutionContext, MemberContext } from '../../context';
 import { isAnyOf } from '../../db/queries';
 import { visibleMoney } from '../../db/scope';
 import { charges, plans } from '../../db/tables/billing';
 import { billPlans } from './billPlans';
-import { isUnpaid, remainingKurus } from './moneySql';
+import { isDue, isUnpaid, remainingKurus } from './moneySql';
 import { voidCharges } from './voidCharges';
 
 /** Ends plans today. A renewal that is not yet due, and that no lesson has begun, becomes void. */
@@ -54,26 +54,27 @@ export async function endPlans(
   );
   const plansEnded = await endPlansWhere(context, areEnding);
   const endingIds = db.select({ id: plans.id }).from(plans).where(areEnding);
-  const unpaid = await db
-    .select({ id: charges.id, origin: charges.origin, dueDate: charges.dueDate, remainingKurus })
+  const isFutureInstalment = sql<boolean>`(
+    ${charges.origin} ->> 'kind' = 'instalment' and ${charges.dueDate} > ${context.today})`;
+  // An instalment paid in advance is included: voiding it turns its money into credit.
+  const affected = await db
+    .select({ id: charges.id, remainingKurus, isFutureInstalment })
     .from(charges)
     .where(
       and(
         visibleMoney(scope, charges),
         groupId ? inArray(charges.planId, endingIds) : eq(charges.studentId, studentId),
-        isUnpaid,
+        or(isUnpaid, and(isDue, isFutureInstalment)),
       ),
     );
-  const notDue = unpaid.filter(
-    (charge) => charge.origin.kind === 'instalment' && charge.dueDate > context.today,
-  );
+  const notDue = affected.filter((charge) => charge.isFutureInstalment);
   const notDueIds = notDue.map((charge) => charge.id);
   if (voidInstalmentsNotDue) await voidCharges(context, notDueIds, 'student_left');
 
   const instalmentsNotDueKurus = sumKurus(notDue, (charge) => charge.remainingKurus);
   return {
     plansEnded,
-    arrearsKurus: sumKurus(unpaid, (charge) => charge.remainingKurus) - instalmentsNotDueKurus,
+    arrearsKurus: sumKurus(affected, (charge) => charge.remainingKurus) - instalmentsNotDueKurus,
     instalmentsNotDue: notDue.length,
     instalmentsNotDueKurus,
   };
