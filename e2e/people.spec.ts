@@ -221,7 +221,7 @@ test('a student leaves after a preview, comes back, and is deleted', async ({
   await button(page, 'More actions').click();
   await confirmWith(page, 'End enrolment');
   await expect(shown(page, 'Future lessons removed').locator('..')).toContainText('4');
-  await expect(shown(page, '2 instalments not yet due: ₺666,66')).toBeVisible();
+  await expect(shown(page, '2 instalments not yet due, ₺666,66 unpaid')).toBeVisible();
   await page.getByRole('radio', { name: 'Void' }).click();
   await button(page, 'End enrolment').click();
   await expect(shown(page, 'This student has left')).toBeVisible();
