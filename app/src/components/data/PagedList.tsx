@@ -7,6 +7,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import type { PagedRead } from '@/api/usePagedRead';
 import { EmptyState, Skeleton, Stack, type EmptyStateProps } from '@/components';
 import { space } from '@/constants/theme';
+import { LIST_KEYBOARD_PROPS } from '@/platform/keyboard';
 import { Loaded } from './Loaded';
 
 interface PagedListProps<Item> {
@@ -30,7 +31,6 @@ export function PagedList<Item>({ read, renderItem, keyOf, header, empty }: Page
 
   return (
     <Freeze freeze={frozen}>
-      {' '}
       <FlashList
         ref={list}
         data={read.data?.items}
@@ -50,7 +50,7 @@ export function PagedList<Item>({ read, renderItem, keyOf, header, empty }: Page
         onRefresh={read.refresh}
         refreshing={read.refreshing}
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
+        {...LIST_KEYBOARD_PROPS}
       />
     </Freeze>
   );
