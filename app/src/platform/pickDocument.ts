@@ -3,6 +3,7 @@ import { LIMITS } from '@kursiva/core/rules/limits';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { recordModalDismissal } from './modalDismissal';
 import { removeTemporaryCopy } from './temporaryCopies';
 
 /** A temporary copy, which whoever takes it must remove. */
@@ -44,6 +45,7 @@ export async function pickFile(): Promise<PickedDocument | 'cancelled' | 'too_la
     base64: false,
   });
   if (!assets?.[0]) return 'cancelled';
+  recordModalDismissal('animated');
   const { uri, name, mimeType, size = 0 } = assets[0];
   if (size <= LIMITS.documentBytes) return { uri, name };
   if (mimeType?.startsWith('image/')) return { uri: await shrink(uri), name };
@@ -57,5 +59,7 @@ export async function takePhoto(): Promise<PickedDocument | 'cancelled' | 'no_ca
   const photo =
     granted && (await launchCameraAsync({ mediaTypes: 'images' }).catch(() => undefined));
   if (!photo) return 'no_camera';
-  return photo.assets?.[0] ? { uri: await shrink(photo.assets[0].uri) } : 'cancelled';
+  if (!photo.assets?.[0]) return 'cancelled';
+  recordModalDismissal('animated');
+  return { uri: await shrink(photo.assets[0].uri) };
 }

@@ -1,5 +1,6 @@
 import * as WebBrowser from 'expo-web-browser';
 import { Platform } from 'react-native';
+import { waitForModalDismissal } from './modalDismissal';
 
 export const RETURN_TARGET = Platform.OS === 'web' ? 'web' : 'app';
 
@@ -18,6 +19,7 @@ const isBlockedPopup = (error: unknown) =>
  * came back says nothing about the payment. False means that no browser could be opened.
  */
 export async function showSecurePage(url: string, returnLink: string): Promise<boolean> {
+  await waitForModalDismissal();
   try {
     await WebBrowser.openAuthSessionAsync(url, returnLink, SESSION);
     return true;

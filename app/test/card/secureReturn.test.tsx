@@ -112,7 +112,7 @@ test('if no browser opens, the app says so and offers the page again', async () 
   await pay();
   expect(await screen.findByText('The browser could not be opened.')).toBeOnTheScreen();
   fireEvent.press(await screen.findByRole('button', { name: 'Open the 3D Secure page' }));
-  expect(browser).toHaveBeenCalledTimes(2);
+  await waitFor(() => expect(browser).toHaveBeenCalledTimes(2));
 });
 
 test('the return link opens the result in an app that was closed meanwhile, with a way home', () => {

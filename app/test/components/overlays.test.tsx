@@ -1,10 +1,14 @@
 import { useRoute } from '@react-navigation/native';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
-import { confirm, Sheet, Text } from '@/components';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
+import { confirm, Sheet, Text, TextField, toast } from '@/components';
+import { useOverlays } from '@/components/overlays/overlayStore';
 import { renderOnScreen } from '../support/render';
 
-/** Android sends its back button to the modal in front. */
+const DISCARD_TITLE = 'Discard your changes?';
+const onClose = jest.fn();
+
+/** Android dispatches its back button to the topmost modal. */
 const pressBack = () =>
   act(async () => screen.UNSAFE_getAllByType(Modal).at(-1).props.onRequestClose());
 
@@ -12,45 +16,76 @@ function RouteName() {
   return <Text>{useRoute().name}</Text>;
 }
 
-test('a sheet keeps its screen’s navigation, and the back button closes it', async () => {
-  const onClose = jest.fn();
+function renderSheet({ dirty }: { dirty: boolean }) {
   renderOnScreen(
-    <Sheet title="Collect" onClose={onClose}>
+    <Sheet dirty={dirty} title="Collect" onClose={onClose}>
       <RouteName />
     </Sheet>,
   );
-  expect(screen.getByText('Tested')).toBeOnTheScreen();
-  await pressBack();
-  expect(onClose).toHaveBeenCalledTimes(1);
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  useOverlays.setState(useOverlays.getInitialState());
 });
 
-test('a sheet with typed text asks first, from within its own window', async () => {
-  const onClose = jest.fn();
-  renderOnScreen(
-    <Sheet dirty title="Collect" onClose={onClose}>
-      <RouteName />
-    </Sheet>,
-  );
-  await pressBack();
-  const [sheet] = screen.UNSAFE_getAllByType(Modal);
-  expect(within(sheet).getByText('Discard your changes?')).toBeOnTheScreen();
+describe('a sheet without changes', () => {
+  beforeEach(() => renderSheet({ dirty: false }));
 
-  await pressBack();
-  expect(screen.queryByText('Discard your changes?')).toBeNull();
-  expect(onClose).not.toHaveBeenCalled();
+  test('keeps the navigation context of its screen', () => {
+    expect(screen.getByText('Tested')).toBeOnTheScreen();
+  });
 
-  await pressBack();
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Discard' })));
-  expect(onClose).toHaveBeenCalledTimes(1);
+  test('closes on the back button', async () => {
+    await pressBack();
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
 });
 
-test('a question that another replaces counts as declined', async () => {
+describe('the back button on a sheet with changes', () => {
+  beforeEach(async () => {
+    renderSheet({ dirty: true });
+    await pressBack();
+  });
+
+  test('opens a confirmation dialog inside the modal of the sheet', () => {
+    const [sheet] = screen.UNSAFE_getAllByType(Modal);
+    expect(within(sheet).getByText(DISCARD_TITLE)).toBeOnTheScreen();
+  });
+
+  test('closes only the dialog when pressed again', async () => {
+    await pressBack();
+    expect(screen.queryByText(DISCARD_TITLE)).toBeNull();
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  test('closes the sheet after confirmation', async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+    await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+  });
+});
+
+test('a confirmation that another replaces resolves to false', async () => {
   renderOnScreen(<RouteName />);
-  const answers = [];
+  const results = [];
   act(() => {
-    answers.push(confirm({ title: 'Void it?', confirmLabel: 'Void' }));
-    answers.push(confirm({ title: 'Remove it?', confirmLabel: 'Remove' }));
+    results.push(confirm({ title: 'Void it?', confirmLabel: 'Void' }));
+    results.push(confirm({ title: 'Remove it?', confirmLabel: 'Remove' }));
   });
   fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
-  expect(await Promise.all(answers)).toEqual([false, true]);
+  expect(await Promise.all(results)).toEqual([false, true]);
+});
+
+describe('the screen reader', () => {
+  const announcement = AccessibilityInfo.announceForAccessibilityWithOptions;
+
+  test('announces a toast', () => {
+    toast('Saved');
+    expect(announcement).toHaveBeenCalledWith('Saved', { queue: true });
+  });
+
+  test('announces a field error', () => {
+    renderOnScreen(<TextField label="Name" value="" error="Enter a name." onChange={jest.fn()} />);
+    expect(announcement).toHaveBeenCalledWith('Enter a name.', { queue: true });
+  });
 });

@@ -38,13 +38,9 @@ jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-na
 for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}));
 }
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
-  () => ({}),
-);
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
-  () => ({}),
-);
+// Jest's `Modal` is dismissed instantly. modalDismissal.test.ios.tsx covers the real delays.
+jest.mock('@/platform/modalDismissal', () => ({
+  ...jest.requireActual('@/platform/modalDismissal'),
+  recordModalDismissal: () => undefined,
+  useModalVisibility: () => true,
+}));

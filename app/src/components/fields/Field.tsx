@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Stack } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { colors, radius, sizes, space, tones } from '@/constants/theme';
+import { useAnnouncement } from '@/platform/screenReader';
 
 export interface FieldProps {
   label: string;
@@ -18,6 +19,7 @@ export function Field({
   error,
   children,
 }: Partial<FieldProps> & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <Stack gap={6}>
       {label ? (

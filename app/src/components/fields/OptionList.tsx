@@ -14,11 +14,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SearchField } from '@/components/fields/TextField';
 import { Icon, type IconName } from '@/components/Icon';
 import { Stack } from '@/components/layout';
+import { useModalProps } from '@/components/overlays/ModalWindow';
 import { OverlayHeader } from '@/components/overlays/OverlayHeader';
 import { useCloseOnLeave } from '@/components/overlays/useCloseOnLeave';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, radius, shadows, sizes, space } from '@/constants/theme';
+import { LIST_KEYBOARD_PROPS } from '@/platform/keyboard';
 import { InSheetContext } from '@/platform/TextEntry';
 
 export interface SelectOption<Value> {
@@ -91,6 +93,7 @@ export function OptionList<Value>({
 }: OptionListProps<Value>) {
   const { t } = useTranslation();
   useCloseOnLeave(onClose);
+  const modalProps = useModalProps(title);
   const isWide = anchor !== null;
   const insets = useSafeAreaInsets();
   const [typed, setTyped] = useState('');
@@ -140,13 +143,7 @@ export function OptionList<Value>({
       )}
       containerStyle={styles.hiddenTrigger}
       props={{ style: styles.gone }}
-      modalProps={{
-        transparent: true,
-        presentationStyle: 'overFullScreen',
-        statusBarTranslucent: true,
-        navigationBarTranslucent: true,
-        'aria-label': title,
-      }}
+      modalProps={modalProps}
       modalContentContainerStyle={{ backgroundColor: isWide ? colors.clear : colors.scrim }}
       // The picker's close button is stretched behind the list, so a tap outside closes it.
       searchContainerStyle={[StyleSheet.absoluteFill, styles.backdrop]}
@@ -161,7 +158,7 @@ export function OptionList<Value>({
         ListHeaderComponent: header,
         stickyHeaderIndices: [0],
         initialNumToRender: 20,
-        keyboardShouldPersistTaps: 'handled',
+        ...LIST_KEYBOARD_PROPS,
         automaticallyAdjustKeyboardInsets: true,
       }}
     />

@@ -1,6 +1,7 @@
 import { get, useFormState, type FieldError, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, type ButtonProps } from '@/components';
+import { useAnnouncement } from '@/platform/screenReader';
 import { NOTICE, type EndpointForm } from './useEndpointForm';
 
 interface SubmitButtonProps<Values extends FieldValues> extends Partial<ButtonProps> {
@@ -20,6 +21,7 @@ export function SubmitButton<Values extends FieldValues>({
     useFormState({ control: form.control }),
     `errors.${NOTICE}`,
   );
+  useAnnouncement(notice?.message);
   return (
     <>
       {notice && <Notice tone="danger" text={notice.message} />}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Columns } from '@/components/layout';
+import { ModalWindow } from '@/components/overlays/ModalWindow';
 import type { OpenQuestion } from '@/components/overlays/overlayStore';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/constants/theme';
@@ -17,13 +18,7 @@ export function ConfirmDialog({
 }: OpenQuestion) {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <ModalWindow title={title} onRequestClose={() => answer(false)}>
       <View style={styles.scrim}>
         <View style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.words}>
@@ -48,7 +43,7 @@ export function ConfirmDialog({
           </Columns>
         </View>
       </View>
-    </Modal>
+    </ModalWindow>
   );
 }
 

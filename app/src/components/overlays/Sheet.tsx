@@ -4,10 +4,11 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ModalWindow } from '@/components/overlays/ModalWindow';
 import { OverlayHeader, type OverlayHeaderProps } from '@/components/overlays/OverlayHeader';
 import { SheetOverlays } from '@/components/overlays/OverlayProvider';
 import { confirm } from '@/components/overlays/overlayStore';
@@ -46,13 +47,7 @@ export function Sheet({ visible = true, dirty = false, onClose, children, ...hea
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={header.title}
-      onRequestClose={requestClose}
-    >
+    <ModalWindow title={header.title} onRequestClose={requestClose}>
       <GestureHandlerRootView style={styles.window}>
         <View
           aria-hidden
@@ -88,7 +83,7 @@ export function Sheet({ visible = true, dirty = false, onClose, children, ...hea
         </View>
         <SheetOverlays />
       </GestureHandlerRootView>
-    </Modal>
+    </ModalWindow>
   );
 }
 

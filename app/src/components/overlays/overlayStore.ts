@@ -1,5 +1,8 @@
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
+
+import { recordModalDismissal, runAfterModalDismissal } from '@/platform/modalDismissal';
+import { announceText } from '@/platform/screenReader';
 
 export interface Question {
   title: string;
@@ -32,7 +35,9 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => {
     const answer = (confirmed: boolean) => {
       useOverlays.setState({ question: null });
-      resolve(confirmed);
+      // The caller may close the sheet that presents this dialog.
+      recordModalDismissal();
+      runAfterModalDismissal(() => resolve(confirmed));
     };
     useOverlays.setState({ question: { ...question, answer } });
   });
@@ -41,5 +46,5 @@ export function confirm(question: Question): Promise<boolean> {
 /** Says briefly that something succeeded, or why a one-tap action did not. */
 export function toast(text: string, tone: ToastTone = 'success'): void {
   useOverlays.setState({ toast: { text, tone } });
-  AccessibilityInfo.announceForAccessibility(text);
+  announceText(text);
 }
