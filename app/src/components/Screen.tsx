@@ -83,7 +83,11 @@ export function Screen({ title, subtitle, back, actions, footer, ...body }: Scre
 
   return (
     // Edge-to-edge Android no longer resizes the window for the keyboard, so it is padded like iOS.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-safeArea.paddingBottom}
+      style={styles.page}
+    >
       <View style={[styles.page, safeArea]}>
         <View style={[band, styles.header]}>
           <Row gap={10}>

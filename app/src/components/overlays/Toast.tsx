@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
@@ -23,32 +23,28 @@ export function Toast() {
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.place, { bottom: insets.bottom + LIFT }]}>
-      {toast && (
-        <Row gap={space.small} style={[styles.toast, toast.tone === 'danger' && styles.danger]}>
-          {toast.tone === 'danger' ? (
-            <Icon name="warning" tone="inverse" />
-          ) : (
-            <Icon name="checkmark-circle" tone="accentOnInk" />
-          )}
-          <Text variant="label" tone="inverse">
-            {toast.text}
-          </Text>
-        </Row>
-      )}
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <View role="status" style={[styles.region, { marginBottom: insets.bottom + LIFT }]}>
+        {toast && (
+          <Row gap={space.small} style={[styles.toast, toast.tone === 'danger' && styles.danger]}>
+            {toast.tone === 'danger' ? (
+              <Icon name="warning" tone="inverse" />
+            ) : (
+              <Icon name="checkmark-circle" tone="accentOnInk" />
+            )}
+            <Text variant="label" tone="inverse">
+              {toast.text}
+            </Text>
+          </Row>
+        )}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  place: {
-    position: 'absolute',
-    left: space.gutter,
-    right: space.gutter,
-    flexDirection: 'row',
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
+  layer: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'none' },
+  region: { marginHorizontal: space.gutter, flexDirection: 'row', justifyContent: 'center' },
   toast: {
     flexShrink: 1,
     maxWidth: sizes.overlay,
