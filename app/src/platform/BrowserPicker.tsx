@@ -1,14 +1,14 @@
 import { useState, type CSSProperties } from 'react';
 
 import { colors, fonts, radius, space } from '@/constants/theme';
-import type { PickerProps } from '@/platform/wallClock';
+import { EARLIEST_DATE, type PickerProps } from '@/platform/wallClock';
 
 /** The browser's own input, unseen over the field until someone types into it. */
 export function BrowserPicker({
   mode,
   label,
   value,
-  min = '1900-01-01',
+  min = EARLIEST_DATE,
   max = '2099-12-31',
   onChange,
   onActive,

@@ -27,6 +27,9 @@ export interface PickerProps {
  */
 export const PICKER_ZONE = 'UTC';
 
+/** With `maximumDate` but no `minimumDate`, Android's dialog rejects dates before 1970. */
+export const EARLIEST_DATE = '1900-01-01';
+
 export function toPickerDate(mode: PickerMode, value: string): Date {
   const wallClock = { date: at(value, '12:00'), time: at('2000-01-01', value), datetime: value }[
     mode
@@ -40,19 +43,19 @@ export function fromPickerDate(mode: PickerMode, date: Date): string {
 }
 
 /** What a phone's picker opens on: the value, or else the present hour, kept within the bounds. */
-export function pickerRange({ mode, value, min, max }: PickerProps) {
+export function pickerRange({ mode, value, min = EARLIEST_DATE, max }: PickerProps) {
   const now = new Date();
   const present = new Date(now.getTime() - now.getTimezoneOffset() * MINUTE_MS).setUTCMinutes(
     0,
     0,
     0,
   );
-  const minimumDate = min ? toPickerDate('datetime', at(min, '00:00')) : undefined;
+  const minimumDate = toPickerDate('datetime', at(min, '00:00'));
   const maximumDate = max ? toPickerDate('datetime', at(max, '23:59')) : undefined;
-  const wanted = value ? toPickerDate(mode, value).getTime() : present;
-  const within = Math.min(
-    Math.max(wanted, minimumDate?.getTime() ?? -Infinity),
+  const initialMs = value ? toPickerDate(mode, value).getTime() : present;
+  const clampedMs = Math.min(
+    Math.max(initialMs, minimumDate.getTime()),
     maximumDate?.getTime() ?? Infinity,
   );
-  return { value: new Date(within), minimumDate, maximumDate };
+  return { value: new Date(clampedMs), minimumDate, maximumDate };
 }

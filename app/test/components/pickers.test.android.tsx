@@ -48,3 +48,9 @@ test('a time takes one dialog', () => {
   pick('2000-01-01T08:30Z');
   expect(onChange.mock.calls).toEqual([['08:30']]);
 });
+
+test('a field with only a maximum date allows dates before 1970', () => {
+  render(<DateField label="Birth date" value={null} max="2027-01-04" onChange={onChange} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Birth date' }));
+  expect(dialog().minimumDate).toEqual(new Date('1900-01-01T00:00Z'));
+});
