@@ -7,8 +7,9 @@ import { Platform } from 'react-native';
 // A document is on the device only while it is being uploaded or viewed: as a file in the app's
 // cache on a phone, as a blob in a browser's memory.
 
-const VIEWER_FOLDER = 'documents';
-const PICKER_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+const VIEWER_DIRECTORY = 'documents';
+/** Expo's modules write these. On iOS, `uploads` holds the multipart body of an upload. */
+const EXPO_DIRECTORIES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'uploads'];
 
 /** Gives the copy's address. */
 export function makeTemporaryCopy(
@@ -16,7 +17,11 @@ export function makeTemporaryCopy(
   type: StudentDocument['type'],
 ): string {
   if (Platform.OS === 'web') return URL.createObjectURL(new Blob([bytes], { type }));
-  const file = new File(Paths.cache, VIEWER_FOLDER, documentFileName({ name: randomUUID(), type }));
+  const file = new File(
+    Paths.cache,
+    VIEWER_DIRECTORY,
+    documentFileName({ name: randomUUID(), type }),
+  );
   file.create({ intermediates: true });
   file.write(bytes);
   return file.uri;
@@ -31,8 +36,8 @@ export function removeTemporaryCopy(uri: string): void {
 /** For the app's start: removes what was left when it was last closed in the middle of either. */
 export async function removeLeftoverCopies(): Promise<void> {
   if (Platform.OS === 'web') return;
-  for (const name of [VIEWER_FOLDER, ...PICKER_FOLDERS]) {
-    const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
+  for (const name of [VIEWER_DIRECTORY, ...EXPO_DIRECTORIES]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
   }
 }

@@ -5,6 +5,9 @@ import { create } from 'zustand';
 /** Well inside what a browser (5 MB) and Android (6 MB) let an app store. */
 export const CACHE_BOUNDS = { entries: 200, characters: 2_000_000 };
 
+/** On Android, one value larger than SQLite's 2 MiB cursor window makes `multiGet` fail. */
+export const MAX_STORED_BYTES = 2_000_000;
+
 const STORED = 'kursiva.read ';
 
 export interface CacheEntry {
@@ -66,6 +69,13 @@ function put(key: string, entry: CacheEntry): void {
   forget(beyondBounds.map(([oldKey]) => oldKey).filter((oldKey) => !isWatched(oldKey)));
 }
 
+/** An oversized `value` is not stored, and its outdated predecessor is removed. */
+function storeValue(storageKey: string, value: string): Promise<void> {
+  return new TextEncoder().encode(value).length > MAX_STORED_BYTES
+    ? AsyncStorage.removeItem(storageKey)
+    : AsyncStorage.setItem(storageKey, value);
+}
+
 /** Each answer is stored under a key of its own, so saving one never rewrites the others. */
 export function cacheAnswer(key: string, answer: unknown, persist: boolean): void {
   const json = JSON.stringify(answer);
@@ -73,7 +83,7 @@ export function cacheAnswer(key: string, answer: unknown, persist: boolean): voi
   const savedAt = Date.now();
   put(key, { json, savedAt, answer: cached?.json === json ? cached.answer : answer });
   if (!persist || !entryAt(key)) return;
-  ignoreFailure(AsyncStorage.setItem(STORED + key, `{"savedAt":${savedAt},"answer":${json}}`));
+  ignoreFailure(storeValue(STORED + key, `{"savedAt":${savedAt},"answer":${json}}`));
 }
 
 export function cacheRefusal(key: string, refusal: Refusal, keepAnswer: boolean): void {

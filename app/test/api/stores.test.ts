@@ -9,6 +9,7 @@ import {
   CACHE_BOUNDS,
   cacheAnswer,
   entryAt,
+  MAX_STORED_BYTES,
   readerOf,
   useReadCache,
   watchEntry,
@@ -92,6 +93,14 @@ describe('the cache', () => {
     for (const key of ['a', 'b'])
       cacheAnswer(`teacher ${key}`, key.repeat(CACHE_BOUNDS.characters * 0.6), true);
     expect(await savedReads()).toEqual(['kursiva.read teacher b']);
+  });
+
+  test('keeps a response in memory only if its UTF-8 size exceeds the Android row limit', async () => {
+    const twoByteText = 'ş'.repeat(MAX_STORED_BYTES / 2);
+    cacheAnswer('teacher week', 'outdated', true);
+    cacheAnswer('teacher week', twoByteText, true);
+    expect(entryAt('teacher week')?.answer).toBe(twoByteText);
+    expect(await savedReads()).toEqual([]);
   });
 });
 

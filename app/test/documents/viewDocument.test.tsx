@@ -71,6 +71,7 @@ test('the next start removes what a closed app left behind, and nothing else', a
     'documents/a.pdf',
     'ImagePicker/b.jpg',
     'DocumentPicker/c.pdf',
+    'uploads/multipart-body',
     'fonts/d.ttf',
   ]) {
     disk.set(`file:///cache/${path}`, '');
