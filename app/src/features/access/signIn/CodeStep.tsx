@@ -17,16 +17,20 @@ function ResendButton({ identifier }: { identifier: string }) {
   const { t } = useTranslation();
   const { language } = useFormat();
   const request = useWrite('requestCode');
-  const [seconds, setSeconds] = useState(RESEND_AFTER_SECONDS);
+  const [sentAt, setSentAt] = useState(Date.now);
+  const [now, setNow] = useState(sentAt);
+  // Derived from the clock: timers are suspended while the user reads the code in another app.
+  const elapsedSeconds = Math.round(Math.max(now - sentAt, 0) / 1000);
+  const seconds = RESEND_AFTER_SECONDS - elapsedSeconds;
 
   useEffect(() => {
-    const countdown = setInterval(() => setSeconds((left) => Math.max(left - 1, 0)), 1000);
+    const countdown = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(countdown);
   }, []);
 
   async function resend() {
     if (!(await request.send({ identifier, language }))) return;
-    setSeconds(RESEND_AFTER_SECONDS);
+    setSentAt(Date.now());
     toast(t('access.codeResent'));
   }
 
