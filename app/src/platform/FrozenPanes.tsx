@@ -7,8 +7,11 @@ import {
   type CSSProperties,
   type ReactNode,
 } from 'react';
-import { Animated, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { colors } from '@/constants/theme';
+
+const AnimatedScrollView = Animated.createAnimatedComponent(ScrollView);
 
 interface FrozenPanesProps {
   /** Stays at the top, and moves sideways with the body. */
@@ -52,32 +55,35 @@ function BrowserPanes({ header, axis, axisWidth, target, onScrollX, children }: 
   );
 }
 
-/** A phone scrolls one way per view, so two are nested and the axis follows on the UI thread. */
+/**
+ * A native scroll view has one direction, so two are nested. Gesture Handler assigns each drag to
+ * one of them and cancels the press beneath it. The axis follows on the UI thread.
+ */
 function PhonePanes({ header, axis, axisWidth, target, onScrollX, children }: FrozenPanesProps) {
-  const sideways = useRef<ScrollView>(null);
-  const downwards = useRef<ScrollView>(null);
-  const [first] = useState(target);
-  const [y] = useState(() => new Animated.Value(first.y));
+  const horizontalRef = useRef<ScrollView>(null);
+  const verticalRef = useRef<ScrollView>(null);
+  const [initialOffset] = useState(target);
+  const [scrollY] = useState(() => new Animated.Value(initialOffset.y));
   const [headerHeight, setHeaderHeight] = useState(0);
 
   const scrollToTarget = useEffectEvent(() => {
-    sideways.current?.scrollTo({ x: target.x, animated: false });
-    downwards.current?.scrollTo({ y: target.y, animated: false });
+    horizontalRef.current?.scrollTo({ x: target.x, animated: false });
+    verticalRef.current?.scrollTo({ y: target.y, animated: false });
   });
   useEffect(() => scrollToTarget(), [target.key, headerHeight]);
 
   return (
     <View style={styles.row}>
       <View style={[styles.axis, { width: axisWidth, marginTop: headerHeight }]}>
-        <Animated.View style={{ transform: [{ translateY: Animated.multiply(y, -1) }] }}>
+        <Animated.View style={{ transform: [{ translateY: Animated.multiply(scrollY, -1) }] }}>
           {axis}
         </Animated.View>
       </View>
       <ScrollView
-        ref={sideways}
+        ref={horizontalRef}
         horizontal
         bounces={false}
-        contentOffset={{ x: first.x, y: 0 }}
+        contentOffset={{ x: initialOffset.x, y: 0 }}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => onScrollX(nativeEvent.contentOffset.x)}
       >
@@ -85,17 +91,17 @@ function PhonePanes({ header, axis, axisWidth, target, onScrollX, children }: Fr
           <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
             {header}
           </View>
-          <Animated.ScrollView
-            ref={downwards}
-            nestedScrollEnabled
+          <AnimatedScrollView
+            ref={verticalRef}
             showsVerticalScrollIndicator={false}
-            contentOffset={{ x: 0, y: first.y }}
-            onScroll={Animated.event([{ nativeEvent: { contentOffset: { y } } }], {
+            contentOffset={{ x: 0, y: initialOffset.y }}
+            scrollEventThrottle={1}
+            onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrollY } } }], {
               useNativeDriver: true,
             })}
           >
             {children}
-          </Animated.ScrollView>
+          </AnimatedScrollView>
         </View>
       </ScrollView>
     </View>
