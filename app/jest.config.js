@@ -1,7 +1,12 @@
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/nativeModules.ts'],
+  setupFiles: [
+    '<rootDir>/test/support/hermes.ts',
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/support/nativeModules.ts',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/support/eachTest.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
