@@ -71,6 +71,8 @@ export const moment = z.iso
   .datetime({ offset: true })
   .refine((value) => STORABLE_TIMESTAMP.test(value), 'invalid_date');
 
+export const inputMoment = moment.refine(inKnownYears, 'invalid_date');
+
 /** An amount that a user enters. */
 export const amountKurus = z
   .int()

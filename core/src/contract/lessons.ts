@@ -8,9 +8,9 @@ import {
   count,
   id,
   ids,
+  inputMoment,
   localDate,
   localDateTime,
-  moment,
   name,
   pageFields,
   pageOf,
@@ -77,7 +77,7 @@ export const givenMark = z.object({
   /** Null clears the mark. */
   mark: mark.nullable(),
   /** When a mark that waited to be sent was made. */
-  markedAt: moment.optional(),
+  markedAt: inputMoment.optional(),
   /** The place's `revision` when the mark was made. With it, no clock decides which is newer. */
   seenRevision: count.optional(),
 });
@@ -207,7 +207,7 @@ export const lessonEndpoints = defineEndpoints({
           'student_marked_twice',
         ),
       /** The lesson's start when the marks were made. */
-      seenStart: moment.optional(),
+      seenStart: inputMoment.optional(),
     }),
     answer: lessonDetail.extend({
       attendance: z.array(attendance.omit({ lesson: true })),
