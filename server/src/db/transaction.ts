@@ -28,6 +28,11 @@ async function inTransaction<Result>(
   }
 }
 
+function buildLockStatement(ownerId: string): string {
+  const lockKey = BigInt(`0x${ownerId.replaceAll('-', '').slice(0, 15)}`);
+  return `select pg_advisory_xact_lock(${lockKey})`;
+}
+
 /**
  * Runs `work` in a transaction that holds the advisory lock of an institution or a user. Under READ
  * COMMITTED, everything it reads is then current and stays so. `work` must not call a provider, nor
@@ -38,13 +43,22 @@ export function inLockedTransaction<Result>(
   ownerId: string,
   work: Work<Result>,
 ): Promise<Result> {
-  const lock = BigInt(`0x${ownerId.replaceAll('-', '').slice(0, 15)}`);
   return inTransaction(
     pool,
-    `begin isolation level read committed; select pg_advisory_xact_lock(${lock})`,
+    `begin isolation level read committed; ${buildLockStatement(ownerId)}`,
     work,
   );
 }
+
+/** Adds institution locks to a transaction that holds a user's lock. Sorting prevents deadlocks. */
+export async function lockInstitutions(db: Db, institutionIds: string[]): Promise<void> {
+  for (const institutionId of institutionIds.toSorted())
+    await db.execute(buildLockStatement(institutionId));
+}
+
+/** Runs `work` in a transaction with no advisory lock, for a write that row locks serialize. */
+export const inUnlockedTransaction = <Result>(pool: Pool, work: Work<Result>): Promise<Result> =>
+  inTransaction(pool, 'begin isolation level read committed', work);
 
 /** For a read of several statements that must all see the same data. */
 export const inSnapshot = <Result>(pool: Pool, work: Work<Result>): Promise<Result> =>

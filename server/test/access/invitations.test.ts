@@ -105,6 +105,18 @@ test('ten wrong codes an hour is the limit, also in parallel', async () => {
   await user.call('acceptInvitation', { code: invitation.code });
 });
 
+test('recreating the account does not reset the count of wrong invite codes', async () => {
+  const identifier = 'recreated@example.com';
+  const wrongCode = { code: 'AAAAAAAA' };
+  const user = await server.signIn(identifier);
+  await Promise.all(Array.from({ length: 10 }, () => user.refusal('acceptInvitation', wrongCode)));
+  await user.call('deleteAccount', {});
+  const recreatedUser = await server.signIn(identifier);
+  expect((await recreatedUser.refusal('acceptInvitation', wrongCode)).code).toBe(
+    'too_many_invite_tries',
+  );
+});
+
 test('revoking takes effect on the next request', async () => {
   const { owner, student, invitation } = await invitedStudent();
   const member = await server.signIn(undefined, invitation.code);

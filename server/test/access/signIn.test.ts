@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@kursiva/core/rules/dates';
 import jwt from 'jsonwebtoken';
+import { Client } from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { Caller } from '../../../dev/caller';
 import { createSchool, newPhone } from '../support/school';
@@ -38,6 +39,13 @@ test('a known and an unknown identifier get the same answers', async () => {
   expect(await answersFor('known@example.com')).toEqual(await answersFor('unknown@example.com'));
 });
 
+test('requestCode returns only the identifier, whether it is known or unknown', async () => {
+  await server.signIn('registered@example.com');
+  for (const identifier of ['registered@example.com', 'unregistered@example.com']) {
+    expect(await server.nobody.call('requestCode', { identifier })).toEqual({ sentTo: identifier });
+  }
+});
+
 test('a code is stored hashed, and works once even when used in parallel', async () => {
   const { right } = await requestCode('once@example.com');
   const [stored] = await server.query(
@@ -74,6 +82,26 @@ test('an identifier gets five codes in 15 minutes', async () => {
   expect(accepted(await atOnce(12, request))).toBe(5);
   server.clock.advance(15 * MINUTE_MS);
   expect((await request()).status).toBe(200);
+});
+
+test('the 15 minutes count from the first code request, not from the quarter hour', async () => {
+  const input = { identifier: 'sliding@example.com' };
+  server.clock.set('2027-01-04T10:14:00+03:00');
+  await atOnce(5, () => server.nobody.call('requestCode', input));
+  server.clock.set('2027-01-04T10:16:00+03:00');
+  expect(await server.nobody.refusal('requestCode', input)).toMatchObject({
+    code: 'too_many_code_requests',
+    minutes: 13,
+  });
+});
+
+test('refused code requests do not extend the wait', async () => {
+  const input = { identifier: 'retrying@example.com' };
+  await atOnce(5, () => server.nobody.call('requestCode', input));
+  server.clock.advance(10 * MINUTE_MS);
+  await atOnce(5, () => server.nobody.refusal('requestCode', input));
+  server.clock.advance(5 * MINUTE_MS);
+  expect((await server.nobody.send('requestCode', input)).status).toBe(200);
 });
 
 test('an address gets 200 codes an hour, whatever it says that it forwards', async () => {
@@ -143,4 +171,42 @@ test('an owner’s deletion is a request, which they can take back', async () =>
   expect(await owner.call('deleteAccount', {})).toEqual({ outcome: 'requested' });
   expect((await owner.call('getAccount', {})).user.deletionRequested).toBe(true);
   expect((await owner.call('withdrawAccountDeletion', {})).user.deletionRequested).toBe(false);
+});
+
+/** Locks the user's sign_ins rows in an open transaction, and returns the function that unlocks them. */
+async function lockSignIns(userId: string) {
+  const client = new Client(server.databaseUrl);
+  await client.connect();
+  onTestFinished(() => client.end());
+  await client.query('begin');
+  await client.query('select from sign_ins where user_id = $1 for update', [userId]);
+  return () => client.query('commit');
+}
+
+async function countBlockedConnections() {
+  const rows = await server.query(
+    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return rows.length;
+}
+
+const waitForBlockedConnections = (count: number) =>
+  expect.poll(countBlockedConnections, { timeout: 30_000 }).toBe(count);
+
+test('a payment succeeds while the account that it notifies is being deleted', async () => {
+  const school = await createSchool(server);
+  const { id: studentId } = await school.addStudent();
+  const charge = { studentId, description: 'Kitap', amountKurus: 1000, dueDate: '2027-01-04' };
+  const chargeIds = [(await school.owner.call('createCharge', charge)).id];
+  const student = await school.join('student', { personId: studentId });
+
+  // Blocks deleteAccount after it deletes the membership and before it commits.
+  const unlockSignIns = await lockSignIns((await student.call('getAccount', {})).user.id);
+  const deletion = student.send('deleteAccount', {});
+  await waitForBlockedConnections(1);
+  const payment = school.owner.send('createPayment', { chargeIds, amountKurus: 1, method: 'cash' });
+  await waitForBlockedConnections(2);
+  await unlockSignIns();
+
+  expect([(await deletion).status, (await payment).status]).toEqual([200, 201]);
 });

@@ -5,39 +5,34 @@ import { invitations, memberships } from '../../db/tables/access';
 import { institutions } from '../../db/tables/institution';
 import type { Handler } from '../../http/handler';
 import { refuse } from '../../http/refuse';
-import { nameUserIfNameless } from './account';
+import { loadUser, nameUserIfNameless } from './account';
 import { grantMembership, loadMembership, personName } from './memberships';
-import { countTry, type RateLimit } from './rateLimit';
+import { countAttempt, type RateLimit } from './rateLimit';
 
 const WRONG_CODES: RateLimit = {
   name: 'wrong-invite-codes',
   limit: 10,
-  minutes: 60,
+  windowMinutes: 60,
   refusal: 'too_many_invite_tries',
 };
 
 interface TypedInvitation {
   code: string;
-  institutionId: string;
   /** The input that held the code. */
   field: string;
 }
 
-/** Counts the try first, so that parallel guesses are all counted. Call it outside any transaction. */
-export async function findInvitationByCode(
+/** Counts the attempt first, so that parallel guesses are all counted. Call it outside any transaction. */
+export async function checkInviteCode(
   context: Context,
-  userId: string,
-  code: string,
-  field: string,
-): Promise<TypedInvitation> {
-  const takeTryBack = await countTry(context, WRONG_CODES, userId);
-  const [invitation] = await context.db
-    .select()
-    .from(invitations)
-    .where(eq(invitations.code, code));
-  if (!invitation) refuse('invitation_unknown', { field });
-  await takeTryBack();
-  return { code, institutionId: invitation.institutionId, field };
+  identifier: string,
+  { code, field }: TypedInvitation,
+): Promise<void> {
+  // Keyed by identifier, so that deleting and recreating the account does not reset the count.
+  const refundAttempt = await countAttempt(context, WRONG_CODES, identifier);
+  const isKnown = await context.db.$count(invitations, eq(invitations.code, code));
+  if (!isKnown) refuse('invitation_unknown', { field });
+  await refundAttempt();
 }
 
 /** Returns the new membership's id. */
@@ -88,7 +83,8 @@ export async function acceptInvitationAs(
 
 export const acceptInvitation: Handler<'acceptInvitation'> = {
   async prepare(context, { code }) {
-    const invitation = await findInvitationByCode(context, context.userId, code, 'code');
+    const invitation = { code, field: 'code' };
+    await checkInviteCode(context, (await loadUser(context)).identifier, invitation);
     return async (inner) =>
       loadMembership(inner, await acceptInvitationAs(inner, inner.userId, invitation));
   },

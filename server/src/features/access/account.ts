@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { found } from '../../db/queries';
 import { memberships, signIns, users } from '../../db/tables/access';
+import { lockInstitutions } from '../../db/transaction';
 import type { Handler } from '../../http/handler';
 import { refuse } from '../../http/refuse';
 import { loadMemberships } from './memberships';
@@ -58,12 +59,13 @@ export async function ownsAnInstitution(db: Db, userId: string): Promise<boolean
 }
 
 export async function eraseAccount(db: Db, userId: string): Promise<void> {
-  await db.delete(memberships).where(eq(memberships.userId, userId));
-  await db.delete(signIns).where(eq(signIns.userId, userId));
+  // The update waits for a concurrent verifyCode, so the deletes then see the rows that it inserted.
   await db
     .update(users)
     .set({ identifier: null, name: null, language: null, deletionRequestedAt: null })
     .where(eq(users.id, userId));
+  await db.delete(memberships).where(eq(memberships.userId, userId));
+  await db.delete(signIns).where(eq(signIns.userId, userId));
 }
 
 export const deleteAccount: Handler<'deleteAccount'> = async ({ db, now, userId }) => {
@@ -71,6 +73,12 @@ export const deleteAccount: Handler<'deleteAccount'> = async ({ db, now, userId 
     await db.update(users).set({ deletionRequestedAt: now }).where(eq(users.id, userId));
     return { outcome: 'requested' };
   }
+  // A concurrent write of an institution may be inserting a notification for one of the memberships.
+  const ownMemberships = await db.select().from(memberships).where(eq(memberships.userId, userId));
+  await lockInstitutions(
+    db,
+    ownMemberships.map(({ institutionId }) => institutionId),
+  );
   await eraseAccount(db, userId);
   return { outcome: 'deleted' };
 };

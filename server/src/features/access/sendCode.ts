@@ -4,23 +4,24 @@ import { randomUUID } from 'node:crypto';
 import type { RequestContext } from '../../context';
 import { refuse } from '../../http/refuse';
 import { issueCode, type CodePurpose } from './oneTimeCodes';
-import { countTry, type RateLimit } from './rateLimit';
+import { countAttempt, type RateLimit } from './rateLimit';
 
 const PER_ADDRESS: RateLimit = {
   name: 'codes-by-address',
   limit: 200,
-  minutes: 60,
+  windowMinutes: 60,
   refusal: 'too_many_code_requests',
 };
 const PER_IDENTIFIER: RateLimit = {
   name: 'codes-by-identifier',
   limit: 5,
-  minutes: 15,
+  windowMinutes: 15,
   refusal: 'too_many_code_requests',
 };
 const BY_SMS = {
   name: 'codes-by-sms',
-  minutes: 24 * 60,
+  windowMinutes: 24 * 60,
+  bucketMinutes: 24 * 60,
   refusal: 'sms_sign_in_cap_reached',
 } as const;
 
@@ -49,10 +50,10 @@ export async function sendCode(
     ? undefined
     : (context.services.sms ?? refuse('sms_sign_in_unavailable', { field: 'identifier' }));
 
-  await countTry(context, PER_ADDRESS, context.address);
-  await countTry(context, PER_IDENTIFIER, `${purpose} ${to}`);
+  await countAttempt(context, PER_ADDRESS, context.address);
+  await countAttempt(context, PER_IDENTIFIER, `${purpose} ${to}`);
   if (sms)
-    await countTry(context, { ...BY_SMS, limit: settings.SMS_SIGN_IN_DAILY_CAP }, 'everyone');
+    await countAttempt(context, { ...BY_SMS, limit: settings.SMS_SIGN_IN_DAILY_CAP }, 'everyone');
 
   const text = WORDS[language].text(await issueCode(context, purpose, to));
   const delivery = sms

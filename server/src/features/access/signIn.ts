@@ -3,10 +3,10 @@ import { eq, lte } from 'drizzle-orm';
 import type { Services } from '../../context';
 import { found } from '../../db/queries';
 import { oneTimeCodes, signIns, users } from '../../db/tables/access';
-import { inLockedTransaction } from '../../db/transaction';
+import { inUnlockedTransaction } from '../../db/transaction';
 import type { Handler } from '../../http/handler';
 import { issueToken } from '../../http/token';
-import { acceptInvitationAs, findInvitationByCode } from './acceptInvitation';
+import { acceptInvitationAs, checkInviteCode } from './acceptInvitation';
 import { loadAccount, loadUser } from './account';
 import { checkCode } from './oneTimeCodes';
 import { sendCode } from './sendCode';
@@ -24,34 +24,29 @@ export const verifyCode: Handler<'verifyCode'> = async (
 ) => {
   const { services, now } = context;
   const spendCode = await checkCode(context, 'sign_in', identifier, code);
-  const { userId } = found(
-    await context.db
-      .insert(users)
-      .values({ identifier, createdAt: now })
-      .onConflictDoUpdate({ target: users.identifier, set: { identifier } })
-      .returning({ userId: users.id }),
-  );
-  const invitation = inviteCode
-    ? await findInvitationByCode(context, userId, inviteCode, 'inviteCode')
-    : undefined;
+  const invitation = inviteCode ? { code: inviteCode, field: 'inviteCode' } : undefined;
+  if (invitation) await checkInviteCode(context, identifier, invitation);
 
-  return inLockedTransaction(
-    services.db.$client,
-    invitation?.institutionId ?? userId,
-    async (db) => {
-      await spendCode(db);
-      const joinedMembershipId = invitation
-        ? await acceptInvitationAs({ ...context, db }, userId, invitation)
-        : null;
-      const expiresAt = new Date(now.getTime() + SIGN_IN_DAYS * DAY_MS);
-      const signIn = found(await db.insert(signIns).values({ userId, expiresAt }).returning());
-      return {
-        token: issueToken(services.settings, signIn.id),
-        joinedMembershipId,
-        ...(await loadAccount({ ...context, db, userId })),
-      };
-    },
-  );
+  return inUnlockedTransaction(services.db.$client, async (db) => {
+    await spendCode(db);
+    const { userId } = found(
+      await db
+        .insert(users)
+        .values({ identifier, createdAt: now })
+        .onConflictDoUpdate({ target: users.identifier, set: { identifier } })
+        .returning({ userId: users.id }),
+    );
+    const joinedMembershipId = invitation
+      ? await acceptInvitationAs({ ...context, db }, userId, invitation)
+      : null;
+    const expiresAt = new Date(now.getTime() + SIGN_IN_DAYS * DAY_MS);
+    const signIn = found(await db.insert(signIns).values({ userId, expiresAt }).returning());
+    return {
+      token: issueToken(services.settings, signIn.id),
+      joinedMembershipId,
+      ...(await loadAccount({ ...context, db, userId })),
+    };
+  });
 };
 
 export const signOut: Handler<'signOut'> = async ({ db, signIn }) => {

@@ -101,6 +101,7 @@ export const updateParent: Handler<'updateParent'> = async (context, changes) =>
 export const unlinkParent: Handler<'unlinkParent'> = async (context, { id, studentId }) => {
   await findStudent(context, studentId);
   await findEditableParent(context, id);
+  if (!(await loadParent(context, id)).studentIds.includes(studentId)) refuse('not_found');
   await unlinkParents(context, studentId, id);
   return {};
 };
