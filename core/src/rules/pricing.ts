@@ -71,14 +71,11 @@ export const packagesBegun = (countedLessons: number, size: number): number =>
 
 /** The package that is running, and how many of its lessons are used. */
 export function packageUse(
-  { packageSize, lastPackage, endedOn }: Pick<PlanTerms, 'packageSize' | 'lastPackage' | 'endedOn'>,
+  { packageSize, lastPackage }: Pick<PlanTerms, 'packageSize' | 'lastPackage'>,
   countedLessons: number,
 ): { number: number; used: number } | null {
   if (packageSize === null) return null;
-  const running = endedOn
-    ? packagesBegun(countedLessons, packageSize)
-    : Math.floor(countedLessons / packageSize) + 1;
-  const number = Math.min(running, lastPackage ?? Infinity);
+  const number = Math.min(Math.floor(countedLessons / packageSize) + 1, lastPackage ?? Infinity);
   return { number, used: Math.min(countedLessons - (number - 1) * packageSize, packageSize) };
 }
 

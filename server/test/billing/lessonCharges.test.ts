@@ -202,6 +202,7 @@ describe('package', () => {
     await desk.owner.call('endPlan', { id });
 
     expect((await desk.ledger())[1]).toBe('2027-01-09 160000 overdue');
+    expect(await use()).toEqual({ number: 2, used: 0, renews: false });
   });
 
   test('ended, it takes a lesson before its end that is marked late, and none after', async () => {
@@ -214,6 +215,21 @@ describe('package', () => {
 
     expect((await desk.ledger())[1]).toBe('2027-01-09 160000 pending');
     expect(await desk.unpriced()).toEqual([later.id]);
+  });
+
+  test('ended and used up, it is not renewed by pricing a later lesson', async () => {
+    const { id } = await desk.plan(ofTwo);
+    for (const day of [1, 2]) await desk.hold(`2027-01-0${day}T10:00`);
+    await desk.owner.call('endPlan', { id });
+    const later = await desk.hold('2027-01-05T10:00');
+
+    const refusal = await desk.owner.refusal('priceLessons', {
+      studentId: desk.studentId,
+      lessonIds: [later.id],
+      pricing: 'priced',
+      planId: id,
+    });
+    expect(refusal).toMatchObject({ code: 'package_has_no_room', left: 0 });
   });
 
   test('ended and resumed, it keeps "Do not renew"', async () => {

@@ -13,6 +13,13 @@ export const countedLessons = sql`(
   where counted.plan_id = plans.id and counted.counted_at is not null and not counted.uncovered
 )`.mapWith(Number);
 
+/** The number of the last package that the row of `plans` owes, or null while it renews. */
+export const finalPackage = sql<number | null>`case
+  when plans.type = 'package' and plans.ended_on is not null then (
+    select max((owed.origin ->> 'number')::int) from charges owed
+    where owed.plan_id = plans.id and owed.void_cause is distinct from 'not_owed')
+  else plans.last_package end`;
+
 /** A package that does not renew and has no lesson left. */
 export const isUsedUp = sql<boolean>`(
   plans.last_package is not null and ${countedLessons} >= plans.last_package * plans.package_size)`;

@@ -89,7 +89,7 @@ export async function priceLessons(
   if (planId) {
     await findFittingPlan(context, { lessonIds, studentId, planId });
     const plan = await findPlan(context, planId);
-    const left = lessonsCovered(plan) - plan.countedLessons;
+    const left = lessonsCovered({ ...plan, lastPackage: plan.finalPackage }) - plan.countedLessons;
     const covered = await selectPlaces(
       context,
       and(arePicked, hasPricing.priced, eq(placePlans.planId, planId)),

@@ -13,7 +13,7 @@ import { groups } from '../../../db/tables/groups';
 import { students } from '../../../db/tables/students';
 import { readCursor, toPage } from '../../../http/paging';
 import { dueTotal } from '../moneySql';
-import { countedLessons, isLive } from '../planSql';
+import { countedLessons, finalPackage, isLive } from '../planSql';
 
 function selectPlans({ db, scope }: MemberContext, where: SQL | undefined) {
   const overCharges = (total: SQL) =>
@@ -34,6 +34,7 @@ function selectPlans({ db, scope }: MemberContext, where: SQL | undefined) {
       firstMonthKurus: plans.firstMonthKurus,
       endedOn: plans.endedOn,
       lastPackage: plans.lastPackage,
+      finalPackage,
       createdAt: plans.createdAt,
       live: isLive,
       countedLessons,
@@ -49,10 +50,9 @@ function selectPlans({ db, scope }: MemberContext, where: SQL | undefined) {
 export type FoundPlan = Awaited<ReturnType<typeof selectPlans>>[number];
 
 function toPlan(row: FoundPlan): Plan {
-  const { lastPackage, createdAt, ...plan } = row;
-  const use = packageUse(row, row.countedLessons);
-  const renews = lastPackage === null && plan.endedOn === null;
-  return { ...plan, packageUse: use && { ...use, renews } };
+  const { lastPackage, finalPackage, createdAt, ...plan } = row;
+  const use = packageUse({ ...plan, lastPackage: finalPackage }, plan.countedLessons);
+  return { ...plan, packageUse: use && { ...use, renews: finalPackage === null } };
 }
 
 export async function findPlan(context: MemberContext, planId: string): Promise<FoundPlan> {
