@@ -3,8 +3,7 @@ import { useLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect, useState } from 'react';
-import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Platform, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { keepInStep, restoreStores } from '@/api/keepInStep';
 import { OverlayProvider, ScreenBannersContext } from '@/components';
@@ -17,6 +16,7 @@ import { useNotifier } from '@/features/messages/useNotifier';
 import { deviceLanguage, i18n } from '@/i18n';
 import { Navigation } from '@/navigation/Navigation';
 import { RootStack } from '@/navigation/RootStack';
+import { GestureRoot } from '@/platform/GestureRoot';
 import { usePreferences } from '@/store/preferences';
 
 void SplashScreen.preventAutoHideAsync();
@@ -53,7 +53,7 @@ export function App({ notifier }: { notifier?: Notifier }) {
   if (!restored || !(fontsLoaded || fontError)) return null;
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot style={styles.root}>
       <SafeAreaProvider>
         <StatusBar style="dark" />
         <Navigation onReady={SplashScreen.hide}>
@@ -64,6 +64,8 @@ export function App({ notifier }: { notifier?: Notifier }) {
           </OverlayProvider>
         </Navigation>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,4 +1,8 @@
+import { createContext } from 'react';
 import { Platform } from 'react-native';
+
+/** True where a focused input must move its sheet above the keyboard. */
+export const InSheetContext = createContext(false);
 
 /** For a list with a search field. */
 export const LIST_KEYBOARD_PROPS = {

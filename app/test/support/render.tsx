@@ -9,7 +9,13 @@ import { startSession } from '@/store/session';
 
 /** An account with one membership for each role, whose id is the role's name. */
 export const accountOf = (...roles: Role[]): Account => ({
-  user: { id: 'user', identifier: 'selin@example.com', name: 'Selin Aydın', language: null, deletionRequested: false },
+  user: {
+    id: 'user',
+    identifier: 'selin@example.com',
+    name: 'Selin Aydın',
+    language: null,
+    deletionRequested: false,
+  },
   service: { contactEmail: 'destek@kursiva.example', smsAvailable: true },
   memberships: roles.map((role) => ({
     id: role,

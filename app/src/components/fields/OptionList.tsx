@@ -20,8 +20,7 @@ import { useCloseOnLeave } from '@/components/overlays/useCloseOnLeave';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, radius, shadows, sizes, space } from '@/constants/theme';
-import { LIST_KEYBOARD_PROPS } from '@/platform/keyboard';
-import { InSheetContext } from '@/platform/TextEntry';
+import { InSheetContext, LIST_KEYBOARD_PROPS } from '@/platform/keyboard';
 
 export interface SelectOption<Value> {
   value: Value;
