@@ -261,7 +261,7 @@ CREATE TABLE "lessons" (
 	"status" text DEFAULT 'scheduled' NOT NULL,
 	"cancel_reason" text,
 	"moved_at" timestamp (3) with time zone,
-	CONSTRAINT "lessons_id_and_start" UNIQUE("id","start"),
+	CONSTRAINT "lessons_mirrored_columns" UNIQUE("id","start","status","branch_id","teacher_id"),
 	CONSTRAINT "week_with_series" CHECK (("lessons"."series_id" is null) = ("lessons"."series_week" is null)),
 	CONSTRAINT "duration_in_range" CHECK ("lessons"."duration_min" between 15 and 240),
 	CONSTRAINT "student_or_group" CHECK (("lessons"."student_id" is null) <> ("lessons"."group_id" is null))
@@ -287,6 +287,9 @@ CREATE TABLE "places" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"lesson_id" uuid NOT NULL,
 	"lesson_start" timestamp (3) with time zone NOT NULL,
+	"lesson_status" text NOT NULL,
+	"lesson_branch_id" uuid NOT NULL,
+	"lesson_teacher_id" uuid NOT NULL,
 	"student_id" uuid NOT NULL,
 	"mark" text,
 	"marked_by" uuid,
@@ -515,7 +518,7 @@ ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_new_lesson_id_lessons_id
 ALTER TABLE "makeup_items" ADD CONSTRAINT "makeup_items_proposed_room_id_rooms_id_fk" FOREIGN KEY ("proposed_room_id") REFERENCES "public"."rooms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_marked_by_users_id_fk" FOREIGN KEY ("marked_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "places" ADD CONSTRAINT "places_lesson" FOREIGN KEY ("lesson_id","lesson_start") REFERENCES "public"."lessons"("id","start") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "places" ADD CONSTRAINT "places_lesson" FOREIGN KEY ("lesson_id","lesson_start","lesson_status","lesson_branch_id","lesson_teacher_id") REFERENCES "public"."lessons"("id","start","status","branch_id","teacher_id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -556,8 +559,8 @@ CREATE INDEX "charge_events_by_charge" ON "charge_events" USING btree ("charge_i
 CREATE INDEX "charge_events_by_part" ON "charge_events" USING btree ("part_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_charge_per_group_month" ON "charges" USING btree ("student_id","monthly_group_id","key") WHERE "charges"."monthly_group_id" is not null;--> statement-breakpoint
 CREATE INDEX "charges_by_student" ON "charges" USING btree ("student_id","due_date");--> statement-breakpoint
-CREATE INDEX "charges_by_due_date" ON "charges" USING btree ("institution_id","due_date","line_id");--> statement-breakpoint
-CREATE INDEX "charges_unpaid" ON "charges" USING btree ("institution_id","due_date","line_id") WHERE "charges"."voided_at" is null and "charges"."paid_kurus" < "charges"."amount_kurus";--> statement-breakpoint
+CREATE INDEX "charges_by_due_date" ON "charges" USING btree ("institution_id","due_date","line_id","branch_id","amount_kurus","paid_kurus","voided_at");--> statement-breakpoint
+CREATE INDEX "charges_unpaid" ON "charges" USING btree ("institution_id","due_date","line_id","student_id","branch_id","amount_kurus","paid_kurus","voided_at") WHERE "charges"."voided_at" is null and "charges"."paid_kurus" < "charges"."amount_kurus";--> statement-breakpoint
 CREATE INDEX "charges_unpaid_by_student" ON "charges" USING btree ("student_id","due_date") WHERE "charges"."voided_at" is null and "charges"."paid_kurus" < "charges"."amount_kurus";--> statement-breakpoint
 CREATE INDEX "charges_void" ON "charges" USING btree ("institution_id","due_date","line_id") WHERE "charges"."voided_at" is not null;--> statement-breakpoint
 CREATE INDEX "place_plans_by_plan" ON "place_plans" USING btree ("plan_id","counted_at");--> statement-breakpoint
@@ -579,10 +582,12 @@ CREATE INDEX "groups_by_teacher" ON "groups" USING btree ("teacher_id");--> stat
 CREATE INDEX "branches_by_institution" ON "branches" USING btree ("institution_id");--> statement-breakpoint
 CREATE INDEX "rooms_by_branch" ON "rooms" USING btree ("branch_id");--> statement-breakpoint
 CREATE INDEX "teachers_by_name" ON "teachers" USING btree ("institution_id","name");--> statement-breakpoint
-CREATE INDEX "lessons_by_start" ON "lessons" USING btree ("institution_id","start");--> statement-breakpoint
+CREATE INDEX "lessons_by_start" ON "lessons" USING btree ("institution_id","start","id","branch_id","teacher_id","status","duration_min");--> statement-breakpoint
 CREATE INDEX "lessons_by_teacher" ON "lessons" USING btree ("teacher_id","start");--> statement-breakpoint
 CREATE INDEX "lessons_still_scheduled" ON "lessons" USING btree ("institution_id","start") WHERE "lessons"."status" = 'scheduled';--> statement-breakpoint
-CREATE INDEX "lessons_with_reason" ON "lessons" USING btree ("institution_id") WHERE "lessons"."cancel_reason" <> '';--> statement-breakpoint
+CREATE INDEX "lessons_still_scheduled_by_teacher" ON "lessons" USING btree ("teacher_id","start") WHERE "lessons"."status" = 'scheduled';--> statement-breakpoint
+CREATE INDEX "lessons_by_reason" ON "lessons" USING btree ("institution_id","cancel_reason") WHERE "lessons"."cancel_reason" <> '';--> statement-breakpoint
+CREATE INDEX "lessons_with_reason_by_student" ON "lessons" USING btree ("student_id") WHERE "lessons"."cancel_reason" <> '';--> statement-breakpoint
 CREATE INDEX "lessons_by_series" ON "lessons" USING btree ("series_id","series_week") WHERE "lessons"."series_id" is not null;--> statement-breakpoint
 CREATE INDEX "lessons_by_group" ON "lessons" USING btree ("group_id","start") WHERE "lessons"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "lessons_by_lost_lesson" ON "lessons" USING btree ("makeup_of_id") WHERE "lessons"."makeup_of_id" is not null;--> statement-breakpoint
@@ -590,7 +595,12 @@ CREATE INDEX "makeup_items_by_age" ON "makeup_items" USING btree ("institution_i
 CREATE INDEX "makeup_items_of_any_status" ON "makeup_items" USING btree ("institution_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "makeup_items_by_student" ON "makeup_items" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "makeup_items_by_new_lesson" ON "makeup_items" USING btree ("new_lesson_id");--> statement-breakpoint
+CREATE INDEX "makeup_items_by_reason" ON "makeup_items" USING btree ("institution_id","reason") WHERE "makeup_items"."reason" <> '';--> statement-breakpoint
+CREATE INDEX "makeup_items_by_closed_reason" ON "makeup_items" USING btree ("institution_id","closed_reason") WHERE "makeup_items"."closed_reason" <> '';--> statement-breakpoint
 CREATE INDEX "places_by_student" ON "places" USING btree ("student_id","lesson_start","lesson_id");--> statement-breakpoint
+CREATE INDEX "places_by_teacher" ON "places" USING btree ("lesson_teacher_id","student_id");--> statement-breakpoint
+CREATE INDEX "marks_by_student" ON "places" USING btree ("student_id","lesson_start","lesson_branch_id","mark") WHERE "places"."mark" is not null and "places"."lesson_status" <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "marks_by_branch" ON "places" USING btree ("lesson_branch_id","lesson_start","mark") WHERE "places"."mark" is not null and "places"."lesson_status" <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "notifications_by_age" ON "notifications" USING btree ("membership_id","position");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("membership_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_by_student" ON "notifications" USING btree ("student_id");--> statement-breakpoint
@@ -607,7 +617,7 @@ CREATE INDEX "pay_back_sources_by_part" ON "pay_back_sources" USING btree ("part
 CREATE INDEX "pay_backs_by_day" ON "pay_backs" USING btree ("institution_id","paid_on");--> statement-breakpoint
 CREATE INDEX "pay_backs_by_student" ON "pay_backs" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "payment_parts_by_payment" ON "payment_parts" USING btree ("payment_id");--> statement-breakpoint
-CREATE INDEX "payment_parts_by_day" ON "payment_parts" USING btree ("institution_id","received_on");--> statement-breakpoint
+CREATE INDEX "payment_parts_by_day" ON "payment_parts" USING btree ("institution_id","received_on","branch_id","amount_kurus","reversed");--> statement-breakpoint
 CREATE INDEX "payment_parts_by_student" ON "payment_parts" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "payment_parts_with_credit" ON "payment_parts" USING btree ("institution_id","student_id") WHERE "payment_parts"."credit_kurus" > 0;--> statement-breakpoint
 CREATE INDEX "payments_by_time" ON "payments" USING btree ("institution_id","received_at","id");--> statement-breakpoint

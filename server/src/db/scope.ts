@@ -43,8 +43,7 @@ export function visibleStudents(scope: Scope, branchId?: string): SQL | undefine
     sql`not ${students.deleted}`,
     byRole(scope, {
       teacher: sql`${students.id} in (
-        select place.student_id from lessons taught join places place on place.lesson_id = taught.id
-        where taught.teacher_id = ${scope.personId}
+        select place.student_id from places place where place.lesson_teacher_id = ${scope.personId}
         union all
         select member.student_id from groups led join group_members member on member.group_id = led.id
         where led.teacher_id = ${scope.personId})`,

@@ -116,14 +116,23 @@ export const charges = pgTable(
   },
   (table) => {
     const unpaid = sql`${table.voidedAt} is null and ${table.paidKurus} < ${table.amountKurus}`;
+    // Trailing index columns, so that totals use an index-only scan.
+    const coveredColumns = [table.branchId, table.amountKurus, table.paidKurus, table.voidedAt];
     return [
       unique('one_charge_per_key').on(table.planId, table.key),
       uniqueIndex('one_charge_per_group_month')
         .on(table.studentId, table.monthlyGroupId, table.key)
         .where(sql`${table.monthlyGroupId} is not null`),
       index('charges_by_student').on(table.studentId, table.dueDate),
-      index('charges_by_due_date').on(table.institutionId, table.dueDate, table.lineId),
-      index('charges_unpaid').on(table.institutionId, table.dueDate, table.lineId).where(unpaid),
+      index('charges_by_due_date').on(
+        table.institutionId,
+        table.dueDate,
+        table.lineId,
+        ...coveredColumns,
+      ),
+      index('charges_unpaid')
+        .on(table.institutionId, table.dueDate, table.lineId, table.studentId, ...coveredColumns)
+        .where(unpaid),
       index('charges_unpaid_by_student').on(table.studentId, table.dueDate).where(unpaid),
       index('charges_void')
         .on(table.institutionId, table.dueDate, table.lineId)

@@ -45,14 +45,35 @@ export const lessons = pgTable(
     movedAt: instant(),
   },
   (table) => [
-    unique('lessons_id_and_start').on(table.id, table.start),
-    index('lessons_by_start').on(table.institutionId, table.start),
+    unique('lessons_mirrored_columns').on(
+      table.id,
+      table.start,
+      table.status,
+      table.branchId,
+      table.teacherId,
+    ),
+    // The trailing columns let the report and the dashboard use an index-only scan.
+    index('lessons_by_start').on(
+      table.institutionId,
+      table.start,
+      table.id,
+      table.branchId,
+      table.teacherId,
+      table.status,
+      table.durationMin,
+    ),
     index('lessons_by_teacher').on(table.teacherId, table.start),
     index('lessons_still_scheduled')
       .on(table.institutionId, table.start)
       .where(sql`${table.status} = 'scheduled'`),
-    index('lessons_with_reason')
-      .on(table.institutionId)
+    index('lessons_still_scheduled_by_teacher')
+      .on(table.teacherId, table.start)
+      .where(sql`${table.status} = 'scheduled'`),
+    index('lessons_by_reason')
+      .on(table.institutionId, table.cancelReason)
+      .where(sql`${table.cancelReason} <> ''`),
+    index('lessons_with_reason_by_student')
+      .on(table.studentId)
       .where(sql`${table.cancelReason} <> ''`),
     index('lessons_by_series')
       .on(table.seriesId, table.seriesWeek)
@@ -78,8 +99,12 @@ export const places = pgTable(
   {
     id: uuid().notNull().defaultRandom(),
     lessonId: uuid().notNull(),
-    /** Follows the lesson's start, so that a student's lessons can be read in order. */
+    // The `places_lesson` key keeps these four columns equal to the lesson's, so that a student's
+    // history and the attendance totals need no join.
     lessonStart: instant().notNull(),
+    lessonStatus: text({ enum: LESSON_STATUSES }).notNull(),
+    lessonBranchId: uuid().notNull(),
+    lessonTeacherId: uuid().notNull(),
     studentId: studentId().notNull(),
     mark: text({ enum: MARKS }),
     markedBy: userId(),
@@ -92,17 +117,39 @@ export const places = pgTable(
     /** Staff granted a make-up for this excused absence. */
     makeupGranted: boolean().notNull().default(false),
   },
-  (table) => [
-    primaryKey({ name: 'places_key', columns: [table.lessonId, table.studentId] }),
-    foreignKey({
-      name: 'places_lesson',
-      columns: [table.lessonId, table.lessonStart],
-      foreignColumns: [lessons.id, lessons.start],
-    })
-      .onUpdate('cascade')
-      .onDelete('cascade'),
-    index('places_by_student').on(table.studentId, table.lessonStart, table.lessonId),
-  ],
+  (table) => {
+    const hasCountedMark = sql`${table.mark} is not null and ${table.lessonStatus} <> 'cancelled'`;
+    return [
+      primaryKey({ name: 'places_key', columns: [table.lessonId, table.studentId] }),
+      foreignKey({
+        name: 'places_lesson',
+        columns: [
+          table.lessonId,
+          table.lessonStart,
+          table.lessonStatus,
+          table.lessonBranchId,
+          table.lessonTeacherId,
+        ],
+        foreignColumns: [
+          lessons.id,
+          lessons.start,
+          lessons.status,
+          lessons.branchId,
+          lessons.teacherId,
+        ],
+      })
+        .onUpdate('cascade')
+        .onDelete('cascade'),
+      index('places_by_student').on(table.studentId, table.lessonStart, table.lessonId),
+      index('places_by_teacher').on(table.lessonTeacherId, table.studentId),
+      index('marks_by_student')
+        .on(table.studentId, table.lessonStart, table.lessonBranchId, table.mark)
+        .where(hasCountedMark),
+      index('marks_by_branch')
+        .on(table.lessonBranchId, table.lessonStart, table.mark)
+        .where(hasCountedMark),
+    ];
+  },
 );
 
 /**
@@ -143,5 +190,11 @@ export const makeupItems = pgTable(
     index('makeup_items_of_any_status').on(table.institutionId, table.createdAt, table.id),
     index('makeup_items_by_student').on(table.studentId),
     index('makeup_items_by_new_lesson').on(table.newLessonId),
+    index('makeup_items_by_reason')
+      .on(table.institutionId, table.reason)
+      .where(sql`${table.reason} <> ''`),
+    index('makeup_items_by_closed_reason')
+      .on(table.institutionId, table.closedReason)
+      .where(sql`${table.closedReason} <> ''`),
   ],
 );

@@ -63,7 +63,14 @@ export const paymentParts = pgTable(
   },
   (table) => [
     index('payment_parts_by_payment').on(table.paymentId),
-    index('payment_parts_by_day').on(table.institutionId, table.receivedOn),
+    // The trailing columns let totals use an index-only scan.
+    index('payment_parts_by_day').on(
+      table.institutionId,
+      table.receivedOn,
+      table.branchId,
+      table.amountKurus,
+      table.reversed,
+    ),
     index('payment_parts_by_student').on(table.studentId),
     index('payment_parts_with_credit')
       .on(table.institutionId, table.studentId)

@@ -49,9 +49,10 @@ export async function bookDraft(context: MemberContext, draft: LessonDraft): Pro
         ${draft.studentId}, ${draft.groupId}, ${draft.makeupOfId}, ${draft.durationMin},
         ${draft.seriesId}, occurrence.*
       from unnest(${arrayOf('timestamptz', starts)}, ${arrayOf('int', weeks)}) occurrence
-      returning id, start
+      returning id, start, status, branch_id, teacher_id
     ), seated as (
-      insert into places (lesson_id, lesson_start, student_id)
+      insert into places
+        (lesson_id, lesson_start, lesson_status, lesson_branch_id, lesson_teacher_id, student_id)
       select * from saved, unnest(${arrayOf('uuid', draft.studentIds)})
     )
     select id from saved`);

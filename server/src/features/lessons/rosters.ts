@@ -38,8 +38,10 @@ export async function addToGroupLessons(
       .map((lesson) => ({ ...slotOf(lesson), resourceIds: [studentId] })),
   );
   await context.db.execute(sql`
-    insert into places (lesson_id, lesson_start, student_id)
-    select id, start, ${studentId} from lessons where ${isAnyOf(lessons.id, lessonIds)}
+    insert into places
+      (lesson_id, lesson_start, lesson_status, lesson_branch_id, lesson_teacher_id, student_id)
+    select id, start, status, branch_id, teacher_id, ${studentId}
+    from lessons where ${isAnyOf(lessons.id, lessonIds)}
     on conflict do nothing`);
   await addBookings(context, lessonIds);
   // No `settleLessons` here: the student's plan for the group is created only after joining.

@@ -7,7 +7,7 @@ import { and, asc, desc, eq, gt, lt, not, sql, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { findStudent } from '../../db/lookups';
 import { found, isAnyOf } from '../../db/queries';
-import { visibleLessons } from '../../db/scope';
+import { visibleLessons, type Scope } from '../../db/scope';
 import { lessons, places } from '../../db/tables/lessons';
 import { hasEnded } from './listLessons';
 import { lessonCursor, loadLessons, toLessonPage } from './loadLessons';
@@ -15,8 +15,22 @@ import { toAttendanceRecord } from './toAttendanceRecord';
 
 const RECENT_MARKS = 14;
 
-/** For a query that joins places to their lessons. */
-export const markCounts = sql`(${places.mark} is not null and ${lessons.status} <> 'cancelled')`;
+/** Spelled as the partial indexes on `places` are. */
+const hasCountedMark = sql`(${places.mark} is not null and ${places.lessonStatus} <> 'cancelled')`;
+
+/** Over `places`: a mark that counts, in a lesson that the caller may see. */
+export function isVisibleMark(scope: Scope, branchId?: string): SQL | undefined {
+  return and(
+    hasCountedMark,
+    scope.role === 'teacher'
+      ? sql`${places.lessonTeacherId} = ${scope.personId}`
+      : isAnyOf(places.lessonBranchId, scope.branchIds),
+    scope.role === 'parent' || scope.role === 'student'
+      ? isAnyOf(places.studentId, scope.studentIds)
+      : undefined,
+    branchId ? eq(places.lessonBranchId, branchId) : undefined,
+  );
+}
 
 /** Walks the student's own index, so that a page costs the same however long the history is. */
 async function pageOfLessons(
@@ -69,8 +83,7 @@ export async function summariseAttendance(
         marks: sql<Mark[]>`coalesce(json_agg(${places.mark} order by ${places.lessonStart}), '[]')`,
       })
       .from(places)
-      .innerJoin(lessons, eq(lessons.id, places.lessonId))
-      .where(and(eq(places.studentId, studentId), markCounts, visibleLessons(scope))),
+      .where(and(eq(places.studentId, studentId), isVisibleMark(scope))),
   );
   const counts = { present: 0, absent: 0, excused: 0 };
   for (const mark of marks) counts[mark] += 1;
@@ -81,7 +94,7 @@ export async function listStudentAttendance(
   context: MemberContext,
   input: Parsed<'listStudentAttendance'>,
 ): Promise<Answer<'listStudentAttendance'>> {
-  const page = await pageOfLessons(context, input, markCounts, desc);
+  const page = await pageOfLessons(context, input, hasCountedMark, desc);
   const marked = await context.db
     .select()
     .from(places)

@@ -14,7 +14,7 @@ import { teachers } from '../../db/tables/institution';
 import { lessons, places } from '../../db/tables/lessons';
 import { takings } from '../../db/tables/payments';
 import { collectedTotal, dueTotal } from '../billing/moneySql';
-import { markCounts } from '../lessons/studentHistory';
+import { isVisibleMark } from '../lessons/studentHistory';
 
 type Filter = Parsed<'getReport'>;
 
@@ -41,21 +41,21 @@ async function moneyByMonth({ db, scope }: MemberContext, filter: Filter): Promi
   });
 }
 
-const lessonsInPeriod = ({ scope, zone }: MemberContext, { from, to, branchId }: Filter) =>
-  and(
-    visibleLessons(scope, branchId),
-    gte(lessons.start, zone.startOf(firstDayOf(from))),
-    lt(lessons.start, zone.endOf(lastDayOf(to))),
-  );
+const isInstantInPeriod = ({ zone }: MemberContext, instant: Column, { from, to }: Period) =>
+  and(gte(instant, zone.startOf(firstDayOf(from))), lt(instant, zone.endOf(lastDayOf(to))));
 
 async function attendanceIn(context: MemberContext, filter: Filter) {
   const marked = (mark: Mark) => countOf(eq(places.mark, mark));
   const marks = found(
     await context.db
       .select({ present: marked('present'), absent: marked('absent'), excused: marked('excused') })
-      .from(lessons)
-      .innerJoin(places, eq(places.lessonId, lessons.id))
-      .where(and(lessonsInPeriod(context, filter), markCounts)),
+      .from(places)
+      .where(
+        and(
+          isVisibleMark(context.scope, filter.branchId),
+          isInstantInPeriod(context, places.lessonStart, filter),
+        ),
+      ),
   );
   return { ...marks, rate: attendanceRate(marks) };
 }
@@ -72,7 +72,12 @@ function lessonsByTeacher(context: MemberContext, filter: Filter) {
       cancelled: countOf(is('cancelled')).as('cancelled'),
     })
     .from(lessons)
-    .where(lessonsInPeriod(context, filter))
+    .where(
+      and(
+        visibleLessons(context.scope, filter.branchId),
+        isInstantInPeriod(context, lessons.start, filter),
+      ),
+    )
     .groupBy(lessons.teacherId)
     .as('taught');
   const { id, done, minutesDone, scheduled, cancelled } = taught;
