@@ -36,15 +36,14 @@ const holidayOn = (date: LocalDate, { key, days = 1, hasEve }: HolidayRule): Hol
   fromTime: hasEve ? EVE_CLOSES_AT : null,
 });
 
-/** The first day and the number of the Hijri month that holds a date. Needs full Intl. */
+/** Slow to construct and needs full Intl, so it is created once, on first use. */
+let hijriFormat: Intl.DateTimeFormat | undefined;
+
+/** The first day and the number of the Hijri month that holds a date. */
 function hijriMonthAt(date: LocalDate) {
-  const read = (part: 'month' | 'day') =>
-    Number(
-      new Date(date).toLocaleDateString('en-u-ca-islamic-umalqura', {
-        [part]: 'numeric',
-        timeZone: 'UTC',
-      }),
-    );
+  hijriFormat ??= new Intl.DateTimeFormat('en-u-ca-islamic-umalqura', { timeZone: 'UTC' });
+  const parts = hijriFormat.formatToParts(new Date(date));
+  const read = (type: 'month' | 'day') => Number(parts.find((part) => part.type === type)?.value);
   return { begins: plusDays(date, 1 - read('day')), month: read('month') };
 }
 
