@@ -89,12 +89,16 @@ function lessonsByTeacher(context: MemberContext, filter: Filter) {
 }
 
 export async function loadReport(context: MemberContext, filter: Filter): Promise<Report> {
-  const months = await moneyByMonth(context, filter);
+  const [months, attendance, teacherFigures] = await Promise.all([
+    moneyByMonth(context, filter),
+    attendanceIn(context, filter),
+    lessonsByTeacher(context, filter),
+  ]);
   return {
     dueKurus: sumKurus(months, (month) => month.dueKurus),
     collectedKurus: sumKurus(months, (month) => month.collectedKurus),
     months,
-    attendance: await attendanceIn(context, filter),
-    teachers: await lessonsByTeacher(context, filter),
+    attendance,
+    teachers: teacherFigures,
   };
 }

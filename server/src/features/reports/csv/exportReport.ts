@@ -41,8 +41,9 @@ function teacherTable({ teachers }: Report, words: Words): Cell[][] {
   ];
 }
 
-export const exportReport: Handler<'exportReport'> = (context, filter) =>
-  csvFile(context, 'report', filter, async function* (snapshot, words) {
+export const exportReport: Handler<'exportReport'> = async (context, filter) => {
+  const report = await loadReport(context, filter);
+  return csvFile(context, 'report', filter, async function* (snapshot, words) {
     const { db, scope, institution } = snapshot;
     const covered = await db
       .select({ name: branches.name })
@@ -55,8 +56,8 @@ export const exportReport: Handler<'exportReport'> = (context, filter) =>
       [words.period, `${words.monthName(filter.from)} – ${words.monthName(filter.to)}`],
     ];
 
-    const report = await loadReport(snapshot, filter);
     for (const table of [moneyTable, attendanceTable, teacherTable]) {
       yield [[], ...table(report, words)];
     }
   });
+};
