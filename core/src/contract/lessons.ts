@@ -25,7 +25,7 @@ import {
   mark,
 } from './lessonRecords';
 
-export const durationMin = z.int().min(15).max(240);
+export const durationMin = z.int().min(15).max(LIMITS.lessonMinutes);
 
 const skipDates = z.array(localDate).max(LIMITS.largestPage).default([]);
 const scope = z.enum(['one', 'following']).default('one');

@@ -4,6 +4,7 @@ export const LIMITS = {
   nameLength: 120,
   noteLength: 500,
   amountKurus: 1_000_000_000,
+  lessonMinutes: 240,
   seriesYears: 2,
   calendarWeeks: 6,
   reportMonths: 36,

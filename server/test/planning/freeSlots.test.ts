@@ -66,6 +66,31 @@ describe('for the editor', () => {
     expect(offers.slots[0]).toEqual({ start: '2027-01-12T10:00', room: 'Piyano 1' });
   });
 
+  test('a room is not free while a long lesson that began earlier is still running', async () => {
+    const { owner, book, draft, mert, bora } = await createTimetable(server);
+    const otherLesson = { teacherId: mert.id, studentId: bora.id, room: 'Salon', durationMin: 240 };
+    await book('2027-01-12T10:00', otherLesson);
+
+    const offers = await owner.call('findFreeSlots', draft('2027-01-12T13:45'));
+
+    expect(offers.freeRooms.sort()).toEqual(['Piyano 1', 'Stüdyo']);
+  });
+
+  test('a fallback room that is taken is not offered', async () => {
+    const { owner, branchId, book, draft, mert, bora } = await createTimetable(server);
+    await owner.call('updateBranch', { id: branchId, opensAt: '10:00', closesAt: '12:00' });
+    await book('2027-01-12T11:00');
+    await book('2027-01-12T10:00', { teacherId: mert.id, studentId: bora.id, room: 'Stüdyo' });
+    await book('2027-01-19T10:00', { teacherId: mert.id, studentId: bora.id, room: 'Piyano 1' });
+
+    const offers = await owner.call(
+      'findFreeSlots',
+      draft('2027-01-12T10:00', { room: 'Stüdyo', repeatUntil: '2027-01-26' }),
+    );
+
+    expect(offers.slots[0]).toEqual({ start: '2027-01-12T10:00', room: 'Salon' });
+  });
+
   test('nothing is offered in the past, on a closed day or while the teacher is away', async () => {
     const { owner, addBranch, close, draft, deniz } = await createTimetable(server);
     server.clock.set('2027-01-04T18:50:00+03:00');

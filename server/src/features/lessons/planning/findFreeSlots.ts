@@ -15,7 +15,9 @@ import { searchSlots, type SlotWish } from './searchSlots';
 const MOST_OFFERS = 6;
 
 const offersFor = async (context: MemberContext, wish: SlotWish, movingIds?: string[]) =>
-  found(await searchSlots(context, [wish], { most: MOST_OFFERS, movingIds }));
+  found(
+    await searchSlots(context, [wish], { most: MOST_OFFERS, movingIds, includeFreeRooms: true }),
+  );
 
 export async function findFreeSlots(
   context: MemberContext,

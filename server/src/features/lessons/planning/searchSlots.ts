@@ -2,22 +2,30 @@ import type { SlotOffers } from '@kursiva/core/contract/planning';
 import { dateOf, mondayOf, type LocalDate, type LocalDateTime } from '@kursiva/core/rules/dates';
 import { bestFreeSlots } from '@kursiva/core/rules/freeSlots';
 import {
-  dayAt,
   dayNumberOf,
-  isFreeIn,
   wallClockAt,
   wallMinutes,
   WEEK_MINUTES,
-  type Diary,
   type Span,
 } from '@kursiva/core/rules/spans';
 import type { InstitutionContext } from '../../../context';
+import { idsOf } from '../storedLessons';
+import { loadBusyRoomIds } from './loadBusyRoomIds';
 import { loadBookings, loadTeaching, type DiaryPages } from './loadDiaries';
 import { loadActiveTeachers, loadPremises, type Premises } from './loadSurroundings';
 
 const NOTICE_MINUTES = 60;
-/** A week nearly always holds a slot, so further days are read only where it does not. */
-const DAYS_SEARCHED = { first: 7, most: 42 };
+
+/** How many days are searched, and how many rooms' bookings are read. An unread room looks free. */
+interface SearchPass {
+  days: number;
+  roomCount: number;
+}
+
+// A week in the preferred room nearly always holds the best slots, so few searches need more.
+const PREFERRED_ROOM_PASS: SearchPass = { days: 7, roomCount: 1 };
+const ALL_ROOMS_PASS: SearchPass = { days: 7, roomCount: Infinity };
+const SIX_WEEK_PASS: SearchPass = { days: 42, roomCount: Infinity };
 
 /** What a slot is wanted for: one lesson, or one in each of several weeks. */
 export interface SlotWish {
@@ -51,47 +59,64 @@ function daysToSearch(wish: SlotWish, today: LocalDate, days: number) {
   return { firstDay, lastDay: isWeekly(wish) ? firstDay + 6 : notPast(date) + days };
 }
 
-function pagesToRead(search: Search, days: Omit<DiaryPages, 'id'>): DiaryPages[] {
+function roomsToTry({ roomId, premises }: Search) {
+  if (!roomId) return [];
+  return [...premises.rooms].sort((a, b) => Number(b.id === roomId) - Number(a.id === roomId));
+}
+
+function pagesToRead(
+  search: Search,
+  days: Omit<DiaryPages, 'id'>,
+  roomCount: number,
+): DiaryPages[] {
   const weeks = Math.max(...search.lessons.map(({ week }) => week));
   const ids = new Set([
     ...search.lessons.flatMap((lesson) => lesson.resourceIds),
-    ...search.premises.rooms.map((room) => room.id),
+    ...idsOf(roomsToTry(search).slice(0, roomCount)),
   ]);
   return [...ids].map((id) => ({ id, ...days, lastDay: days.lastDay + weeks * 7 }));
 }
 
-function roomsFreeAsWanted(search: Search, diaryOf: (id: string) => Diary): string[] {
-  const spans = search.lessons.map(({ week, durationMin }) => {
-    const from = wallMinutes(search.wanted) + week * WEEK_MINUTES;
-    return { from, to: from + durationMin };
-  });
-  return search.premises.rooms
-    .filter((room) => spans.every((span) => isFreeIn(diaryOf(room.id), span)))
-    .map((room) => room.name);
-}
-
-function roomsToTry({ roomId, premises }: Search) {
-  if (!roomId) return [];
-  return [...premises.rooms].sort((a, b) => Number(b.id === roomId) - Number(a.id === roomId));
+function offersFallbackRoom(search: Search): boolean {
+  const preferredRoom = roomsToTry(search)[0]?.name ?? null;
+  return search.offers.slots.some(({ room }) => room !== preferredRoom);
 }
 
 interface SearchOptions {
   most: number;
   /** Lessons that are about to move, and so keep nobody busy. */
   movingIds?: readonly string[];
+  /** Otherwise `freeRooms` is left empty. */
+  includeFreeRooms?: boolean;
+}
+
+async function fillFreeRooms(
+  context: InstitutionContext,
+  { branchId, wanted, lessons, premises, offers }: Search,
+  { movingIds = [] }: SearchOptions,
+): Promise<void> {
+  if (dateOf(wanted) < context.today) return;
+  const spans = lessons.map(({ week, durationMin }) => {
+    const from = wallMinutes(wanted) + week * WEEK_MINUTES;
+    return { from, to: from + durationMin };
+  });
+  const busyIds = await loadBusyRoomIds(context, branchId, spans, movingIds);
+  offers.freeRooms = premises.rooms
+    .filter(({ id }) => !busyIds.includes(id))
+    .map(({ name }) => name);
 }
 
 async function fillOffers(
   context: InstitutionContext,
   searches: Search[],
-  { days, most, movingIds = [] }: SearchOptions & { days: number },
+  { days, roomCount, most, movingIds = [] }: SearchOptions & SearchPass,
 ): Promise<void> {
   if (searches.length === 0) return;
   const rounds = searches.map((search) => ({
     search,
     range: daysToSearch(search, context.today, days),
   }));
-  const booked = rounds.flatMap(({ search, range }) => pagesToRead(search, range));
+  const booked = rounds.flatMap(({ search, range }) => pagesToRead(search, range, roomCount));
   const taught = rounds.map(({ search, range }) => ({ id: search.teacherId, ...range }));
   const [diaryOf, teachingOf] = await Promise.all([
     loadBookings(context, booked, movingIds),
@@ -122,9 +147,6 @@ async function fillOffers(
       most,
     );
     search.offers.slots = slots.map(({ start, room }) => ({ start: wallClockAt(start), room }));
-    // The past was not read, so nothing can be said of its rooms.
-    if (dayAt(wanted) >= range.firstDay)
-      search.offers.freeRooms = roomsFreeAsWanted(search, diaryOf);
   }
 }
 
@@ -149,8 +171,12 @@ export async function searchSlots(
     }
     return offers;
   });
-  await fillOffers(context, searches, { ...options, days: DAYS_SEARCHED.first });
+  await fillOffers(context, searches, { ...options, ...PREFERRED_ROOM_PASS });
+  await fillOffers(context, searches.filter(offersFallbackRoom), { ...options, ...ALL_ROOMS_PASS });
   const unserved = searches.filter((search) => !search.offers.slots.length && !isWeekly(search));
-  await fillOffers(context, unserved, { ...options, days: DAYS_SEARCHED.most });
+  await fillOffers(context, unserved, { ...options, ...SIX_WEEK_PASS });
+  if (options.includeFreeRooms) {
+    for (const search of searches) await fillFreeRooms(context, search, options);
+  }
   return allOffers;
 }
