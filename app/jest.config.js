@@ -10,7 +10,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/eachTest.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|@shopify))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom))',
     '/node_modules/@react-native/babel-preset/',
   ],
 });

@@ -2,8 +2,8 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, sizes, space } from '@/constants/theme';
@@ -19,6 +19,9 @@ export interface SheetSurfaceProps {
 export function SheetSurface({ onSwipeClose, children }: SheetSurfaceProps) {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
+  // The sheet does not avoid a keyboard that an input on the screen behind it has opened.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <View style={styles.column}>
       <BottomSheet

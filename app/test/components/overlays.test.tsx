@@ -1,12 +1,13 @@
 import { useRoute } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { AccessibilityInfo, Modal } from 'react-native';
+import { AccessibilityInfo, Keyboard, Modal } from 'react-native';
 import { confirm, Sheet, Text, TextField, toast } from '@/components';
 import { useOverlays } from '@/components/overlays/overlayStore';
 import { renderOnScreen } from '../support/render';
 
 const DISCARD_TITLE = 'Discard your changes?';
 const onClose = jest.fn();
+const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
 /** Android dispatches its back button to the topmost modal. */
 const pressBack = () =>
@@ -34,6 +35,10 @@ describe('a sheet without changes', () => {
 
   test('keeps the navigation context of its screen', () => {
     expect(screen.getByText('Tested')).toBeOnTheScreen();
+  });
+
+  test('dismisses the keyboard when it opens', () => {
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   test('closes on the back button', async () => {
