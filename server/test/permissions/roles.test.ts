@@ -21,6 +21,23 @@ test('every endpoint has a valid input', () => {
   expect(Object.keys(INPUT_BUILDERS).sort()).toEqual(ENDPOINTS.toSorted());
 });
 
+async function listAllRows() {
+  const tables = await fixture.server.query('select table_name from change_log.table_columns');
+  const selects = tables.map(({ table_name }) => `select stored::text from ${table_name} stored`);
+  return fixture.server.query(`${selects.join(' union all ')} order by 1`);
+}
+
+test.each(['deleteStudent', 'handOver', 'createLessons'] as const)(
+  'the fixture restores every row after %s',
+  async (endpoint) => {
+    const expectedRows = await listAllRows();
+    const [input] = fixture.buildInputs('owner', endpoint);
+    const { changedTables } = await fixture.sendRequest('owner', endpoint, input);
+    expect(changedTables).toContain('lessons');
+    expect(await listAllRows()).toEqual(expectedRows);
+  },
+);
+
 describe('a valid request succeeds for the allowed actors', () => {
   test.each(ENDPOINTS)('%s', async (endpoint) => {
     for (const actor of ALLOWED_ACTORS[endpoint]) {
