@@ -5,7 +5,7 @@ export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { EmptyState, Failed, type EmptyStateProps } from './EmptyState';
 export { DateField, DateTimeField, TimeField, type DateFieldProps } from './fields/DateField';
-export { Field, type FieldProps } from './fields/Field';
+export { Field } from './fields/Field';
 export type { SelectOption } from './fields/OptionList';
 export { PillSelect, SelectField, type SelectFieldProps } from './fields/SelectField';
 export { Stepper, type StepperProps } from './fields/Stepper';
@@ -18,7 +18,7 @@ export {
 } from './fields/TextField';
 export { CheckRow, SwitchRow, type ToggleProps } from './fields/toggles';
 export { Icon, type IconName } from './Icon';
-export { IconButton, type IconButtonProps } from './IconButton';
+export { IconButton } from './IconButton';
 export { KeyValue } from './KeyValue';
 export { Columns, Divider, Row, Stack, useIsWide } from './layout';
 export { ListRow, type ListRowProps } from './ListRow';

@@ -113,7 +113,6 @@ export const attendance = z.object({
   markedAt: moment.nullable(),
   lesson,
 });
-export type Attendance = z.infer<typeof attendance>;
 
 export const attendanceSummary = z.object({
   present: count,

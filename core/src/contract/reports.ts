@@ -24,7 +24,6 @@ const teacherFigures = z.object({
   scheduled: count,
   cancelled: count,
 });
-export type TeacherFigures = z.infer<typeof teacherFigures>;
 
 export const report = money.extend({
   months: z.array(monthFigures),

@@ -30,7 +30,6 @@ export type CoverChoices = z.infer<typeof coverChoices>;
 export const coverResult = z.object({ covered: count, pooled: count });
 
 export const absence = z.object({ id, teacherId: id, from: localDate, to: localDate });
-export type Absence = z.infer<typeof absence>;
 
 const awayDays = z
   .object({ id, from: localDate, to: localDate })
