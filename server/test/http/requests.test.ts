@@ -51,6 +51,26 @@ test('bad input names each field and its limit', async () => {
   });
 });
 
+test('an empty query parameter counts as omitted', async () => {
+  const school = await createSchool(server);
+  await school.addStudent();
+  const response = await fetch(`${server.url}/api/students?branchId=&cursor=&limit=`, {
+    headers: school.owner.headers,
+  });
+  expect(await response.json()).toMatchObject({ total: 1 });
+});
+
+test('null for an optional POST field counts as omitted', async () => {
+  const { institution } = await createSchool(server, { timezone: null });
+  expect(institution.timezone).toBe('Europe/Istanbul');
+});
+
+test('null for a PATCH field that cannot be cleared is refused', async () => {
+  const { owner, branchId } = await createSchool(server);
+  const refusal = await owner.refusal('updateBranch', { id: branchId, name: null });
+  expect(refusal.fields).toEqual({ name: { code: 'required' } });
+});
+
 test.each([
   ['broken JSON', '{"name":', 400, 'malformed_request'],
   ['a list', '[]', 400, 'malformed_request'],
