@@ -1,4 +1,4 @@
-const project = (platform) => ({
+const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test'],
@@ -8,6 +8,8 @@ const project = (platform) => ({
     '<rootDir>/test/support/nativeModules.ts',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/support/eachTest.ts'],
+  // Reading the body of a `Response` depends on these.
+  fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom))',
@@ -15,5 +17,10 @@ const project = (platform) => ({
   ],
 });
 
-// A first run transforms React Native itself inside the first test.
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // On two cores, the default is one worker.
+  maxWorkers: 2,
+  // With an empty cache, React Native itself is transformed during the first test.
+  testTimeout: 120_000,
+};

@@ -67,7 +67,7 @@ async function launchAtRoute({ name, path, visitor }: Route, handlers: Handlers)
   await waitForNetworkIdle();
 }
 
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+jest.useFakeTimers();
 const consoleError = jest.spyOn(console, 'error');
 beforeEach(() => consoleError.mockClear());
 

@@ -6,7 +6,7 @@ import { CodeStep } from '@/features/access/signIn/CodeStep';
 import { serve } from './support/api';
 import { accountOf, OnScreen, renderOnScreen, signInAs } from './support/render';
 
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+jest.useFakeTimers();
 
 test('returning to the foreground refreshes the visible screen', async () => {
   const student = { name: 'Ada' };

@@ -5,6 +5,8 @@ import { App } from '@/App';
 import { serve } from '../support/api';
 import { accountOf, signInAs } from '../support/render';
 
+jest.useFakeTimers();
+
 /** The link comes later than React Navigation would wait by itself. */
 function startColdAt(url: string) {
   jest

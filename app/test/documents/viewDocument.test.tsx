@@ -9,7 +9,6 @@ import { renderOnScreen, signInAs } from '../support/render';
 import { disk } from './phoneDisk';
 
 jest.mock('expo-file-system', () => jest.requireActual('./phoneDisk'));
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 
 const BYTES = new Uint8Array([1, 2, 3]);
 
