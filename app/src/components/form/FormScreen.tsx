@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { confirm, Screen, type ButtonProps, type ScreenProps } from '@/components';
+import { useUnloadWarning } from '@/platform/unloadWarning';
 import { SubmitButton } from './SubmitButton';
 import type { EndpointForm } from './useEndpointForm';
 
@@ -21,6 +22,7 @@ export function FormScreen<Values extends FieldValues>({
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
 
+  useUnloadWarning(isDirty);
   usePreventRemove(isDirty, ({ data: { action } }) => {
     if (form.isSaved()) return navigation.dispatch(action);
     void confirm({

@@ -11,6 +11,7 @@ import { useCloseOnLeave } from '@/components/overlays/useCloseOnLeave';
 import { colors, space } from '@/constants/theme';
 import { GestureRoot } from '@/platform/GestureRoot';
 import { SheetSurface } from '@/platform/SheetSurface';
+import { useUnloadWarning } from '@/platform/unloadWarning';
 
 export interface SheetProps extends OverlayHeaderProps {
   /** Left out, the sheet is open for as long as it is rendered. */
@@ -28,6 +29,7 @@ export function Sheet({ visible = true, dirty = false, onClose, children, ...hea
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   useCloseOnLeave(visible ? onClose : undefined);
+  useUnloadWarning(visible && dirty);
   if (!visible) return null;
 
   const requestClose = () => {
