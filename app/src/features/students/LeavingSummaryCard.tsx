@@ -5,11 +5,13 @@ import { useFormat } from '@/i18n/useFormat';
 
 interface LeavingSummaryCardProps {
   summary: LeavingSummary;
+  /** The arrears, plus the instalments not yet due if those are kept. */
+  owedKurus: number;
   /** How many are erased, where the student is deleted too. */
   documents?: number;
 }
 
-export function LeavingSummaryCard({ summary, documents }: LeavingSummaryCardProps) {
+export function LeavingSummaryCard({ summary, owedKurus, documents }: LeavingSummaryCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -27,8 +29,8 @@ export function LeavingSummaryCard({ summary, documents }: LeavingSummaryCardPro
       <Divider />
       <KeyValue
         label={t('students.leaving.arrears')}
-        value={format.money(summary.arrearsKurus)}
-        tone={summary.arrearsKurus > 0 ? 'danger' : undefined}
+        value={format.money(owedKurus)}
+        tone={owedKurus > 0 ? 'danger' : undefined}
       />
     </Card>
   );

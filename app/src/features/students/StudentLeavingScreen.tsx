@@ -36,18 +36,15 @@ export function StudentLeavingScreen({ route, navigation }: ScreenProps<'Student
   const { send, ...state } = useWrite(erase ? 'deleteStudent' : 'letStudentLeave');
   const [instalmentsNotDue, setInstalmentsNotDue] = useState<'keep' | 'void'>('keep');
 
-  const confirmErasure = ({
-    lessonsRemoved,
-    arrearsKurus,
-    instalmentsNotDueKurus,
-  }: LeavingSummary) =>
+  const getOwedKurus = ({ arrearsKurus, instalmentsNotDueKurus }: LeavingSummary) =>
+    arrearsKurus + (instalmentsNotDue === 'keep' ? instalmentsNotDueKurus : 0);
+
+  const confirmErasure = (summary: LeavingSummary) =>
     confirm({
       title: t('students.deleting.question'),
       message: t('students.deleting.numbers', {
-        lessons: lessonsRemoved,
-        owed: formatMoney(
-          arrearsKurus + (instalmentsNotDue === 'keep' ? instalmentsNotDueKurus : 0),
-        ),
+        lessons: summary.lessonsRemoved,
+        owed: formatMoney(getOwedKurus(summary)),
       }),
       confirmLabel: t('common.delete'),
       danger: true,
@@ -83,7 +80,11 @@ export function StudentLeavingScreen({ route, navigation }: ScreenProps<'Student
       <Loaded read={preview}>
         {(summary) => (
           <>
-            <LeavingSummaryCard summary={summary} documents={documents} />
+            <LeavingSummaryCard
+              summary={summary}
+              owedKurus={getOwedKurus(summary)}
+              documents={documents}
+            />
             {summary.instalmentsNotDue > 0 && (
               <Field
                 label={t('students.leaving.instalments', {
