@@ -16,11 +16,13 @@ function NetBalance({ unpaidKurus, creditKurus }: Balance) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const sums = { unpaid: money(unpaidKurus), credit: money(creditKurus) };
+  const side = creditKurus > unpaidKurus ? 'credit' : 'debt';
+  const isNetted = unpaidKurus > 0 && creditKurus > 0;
   return (
     <SummaryCard
-      label={t(creditKurus > unpaidKurus ? 'plans.statement.netCredit' : 'plans.statement.net')}
+      label={t(`plans.statement.${isNetted ? 'netTotal' : 'total'}.${side}`)}
       value={money(Math.abs(unpaidKurus - creditKurus))}
-      note={unpaidKurus > 0 && creditKurus > 0 ? t('plans.statement.sums', sums) : undefined}
+      note={isNetted ? t('plans.statement.sums', sums) : undefined}
     />
   );
 }
