@@ -168,6 +168,6 @@ export const institutionRefusals = defineRefusals({
   teacher_has_work: {
     status: 409,
     en: 'Hand over this teacher’s work first. Future lessons: {{lessons}}. Groups: {{groups}}.',
-    tr: 'Bu öğretmenin planlı {{lessons}} dersi ve {{groups}} grubu var. Önce bunları devredin.',
+    tr: 'Önce bu öğretmenin ders ve gruplarını devredin. Planlı ders: {{lessons}}. Grup: {{groups}}.',
   },
 });

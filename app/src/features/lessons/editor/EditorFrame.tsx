@@ -1,6 +1,7 @@
 import type { BookingCheck } from '@kursiva/core/contract/lessonRecords';
 import type { SlotOffers } from '@kursiva/core/contract/planning';
 import { useRef } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { Read } from '@/api/useRead';
@@ -45,6 +46,9 @@ export function EditorFrame({
   const { clashes = [], dates = [] } = check.data ?? {};
   const isBlocked = clashes.length > 0;
   const otherSlots = offers?.slots.filter(({ start }) => start !== values.start) ?? [];
+  const { errors } = useFormState({ control: form.control });
+  // A refused save shows its own message, and the check that follows returns the same refusal.
+  const isRefusalShown = Object.values(errors).some(({ type }) => type === check.refusal?.code);
 
   const nothingLeft =
     check.data && dates.length === 0 ? format.refusal({ code: 'no_lesson_dates' }) : undefined;
@@ -56,7 +60,7 @@ export function EditorFrame({
   return (
     <FormScreen form={form} submit={submit} scrollRef={scroller} {...screen}>
       {children}
-      {check.refusal && !form.disabledReason && (
+      {check.refusal && !isRefusalShown && !form.disabledReason && (
         <Notice tone="danger" text={format.refusal(check.refusal)} />
       )}
       {check.data && isBlocked ? (

@@ -8,7 +8,7 @@ import { skip, useRead } from '@/api/useRead';
 import { Chip, Row, Screen, SearchField, Text, type EmptyStateProps } from '@/components';
 import { PagedList } from '@/components/data';
 import { BranchFilter } from '@/features/institution/BranchFilter';
-import { useBranchId } from '@/features/institution/useBranches';
+import { useBranchId, useTeachers } from '@/features/institution/useBranches';
 import type { ScreenProps } from '@/navigation/routes';
 import { useShowsBack } from '@/navigation/useShowsBack';
 import { useOffline } from '@/store/connection';
@@ -30,6 +30,7 @@ function Pool({ route, navigation }: ScreenProps<'MakeupPool'>) {
   const showsBack = useShowsBack();
   const offline = useOffline();
   const branchId = useBranchId();
+  const activeTeachers = useTeachers({ active: true });
   const studentId = route.params?.studentId;
   const student = useRead('getStudent', studentId ? { id: studentId } : skip).data;
   const [status, setStatus] = useState<MakeupStatus>('open');
@@ -68,6 +69,7 @@ function Pool({ route, navigation }: ScreenProps<'MakeupPool'>) {
         renderItem={(entry) => (
           <PoolCard
             entry={entry}
+            activeTeachers={activeTeachers}
             onOpen={() => setOpened(entry)}
             onPropose={() => setProposing(entry)}
           />

@@ -1,3 +1,4 @@
+import type { Teacher } from '@kursiva/core/contract/institution';
 import type { PoolEntry } from '@kursiva/core/contract/makeups';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +13,13 @@ import { useMakeupWords } from './useMakeupWords';
 
 interface PoolCardProps {
   entry: PoolEntry;
+  /** Undefined while loading, and for a teacher's own pool. */
+  activeTeachers: Teacher[] | undefined;
   onOpen: () => void;
   onPropose: () => void;
 }
 
-export function PoolCard({ entry, onOpen, onPropose }: PoolCardProps) {
+export function PoolCard({ entry, activeTeachers, onOpen, onPropose }: PoolCardProps) {
   const { t } = useTranslation();
   const words = useMakeupWords();
   const navigation = useNavigation();
@@ -25,12 +28,21 @@ export function PoolCard({ entry, onOpen, onPropose }: PoolCardProps) {
   const { lostLesson, items, firstFreeSlot } = entry;
   const [item] = items;
   const title = words.title(entry);
+  const hasTeacherLeft = activeTeachers?.every(
+    ({ id, branchIds }) => id !== lostLesson.teacherId || !branchIds.includes(lostLesson.branchId),
+  );
 
   function standing() {
     if (item.proposal && !teaches) {
       return {
         label: t('makeups.proposal.by', { name: lostLesson.teacherName }),
         value: words.slot(item.proposal),
+      };
+    }
+    if (item.status === 'open' && !firstFreeSlot && hasTeacherLeft) {
+      return {
+        label: t('makeups.teacherLeft', { name: lostLesson.teacherName }),
+        value: t('makeups.chooseTeacher'),
       };
     }
     return (
