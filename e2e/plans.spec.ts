@@ -23,7 +23,7 @@ test('acceptance 5: ₺1.000 in three instalments is ₺333,34, ₺333,33 and �
   await field(page, 'Instalments').fill('3');
   await field(page, 'First due date').fill('2027-01-31');
   await expect(card(page, 'Preview of the charges')).toContainText(
-    /31 Jan.*₺333,34.*28 Feb.*₺333,33.*31 Mar.*₺333,33/,
+    /31\sJan.*₺333,34.*28\sFeb.*₺333,33.*31\sMar.*₺333,33/,
   );
   await button(page, 'Save plan').click();
 

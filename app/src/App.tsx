@@ -7,7 +7,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { keepInStep, restoreStores } from '@/api/keepInStep';
 import { OverlayProvider, ScreenBannersContext } from '@/components';
-import { StatusBanners } from '@/components/data';
+import { BannerReasonsProvider, StatusBanners } from '@/components/data';
 import { fontAssets } from '@/constants/fontAssets';
 import type { Notifier } from '@/features/messages/notifier';
 import { MarkBanners } from '@/features/lessons/attendance/MarkBanners';
@@ -59,7 +59,9 @@ export function App({ notifier }: { notifier?: Notifier }) {
         <Navigation onReady={SplashScreen.hide}>
           <OverlayProvider>
             <ScreenBannersContext value={BANNERS}>
-              <RootStack />
+              <BannerReasonsProvider>
+                <RootStack />
+              </BannerReasonsProvider>
             </ScreenBannersContext>
           </OverlayProvider>
         </Navigation>

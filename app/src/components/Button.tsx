@@ -1,6 +1,9 @@
+import { use } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { BannerReasonsContext } from '@/components/BannerReasonsContext';
 import { Icon, type IconName } from '@/components/Icon';
+import { useIsCompact } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, radius, sizes, space, textColors, tones } from '@/constants/theme';
@@ -51,6 +54,10 @@ export function Button({
 }: ButtonProps) {
   const isDisabled = disabled ?? Boolean(disabledReason);
   const reason = (isDisabled && disabledReason) || undefined;
+  const bannerReasons = use(BannerReasonsContext);
+  // Small buttons repeat in every row of a list, so they leave those reasons to the banner.
+  const showsReason = reason && !(small && bannerReasons.includes(reason));
+  const isCompact = useIsCompact();
   const { fill, edge, tone } = isDisabled ? DISABLED : LOOKS[variant];
   const iconSize = small ? 17 : 20;
   return (
@@ -64,6 +71,7 @@ export function Button({
         style={[
           styles.button,
           small && styles.small,
+          small && icon && isCompact && styles.compact,
           variant !== 'plain' && { backgroundColor: fill, borderColor: edge },
         ]}
       >
@@ -82,7 +90,7 @@ export function Button({
         </Text>
         {iconAfter && <Icon name={iconAfter} size={iconSize} tone={tone} />}
       </Touchable>
-      {reason && (
+      {showsReason && (
         <Text variant={small ? 'caption' : 'small'} tone="secondary" align="center">
           {reason}
         </Text>
@@ -107,6 +115,7 @@ const styles = StyleSheet.create({
     borderColor: colors.clear,
   },
   small: { minHeight: sizes.target, paddingHorizontal: space.card, borderRadius: radius.box },
+  compact: { gap: 5, paddingHorizontal: 10 },
   label: { fontSize: 16 },
   smallLabel: { fontSize: 14, lineHeight: 17 },
 });

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Children, isValidElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Row, useIsWide } from '@/components/layout';
@@ -15,6 +15,8 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   multiple?: boolean;
   /** Floats over other content. */
   raised?: boolean;
+  /** Reduces the horizontal padding, for a chip whose width a `ChipGrid` sets. */
+  dense?: boolean;
   tone?: Tone;
   icon?: IconName;
   iconAfter?: IconName;
@@ -25,6 +27,7 @@ export function Chip({
   selected,
   multiple,
   raised,
+  dense,
   tone,
   icon,
   iconAfter,
@@ -47,6 +50,7 @@ export function Chip({
           styles.chip,
           tone && { backgroundColor: tones[tone].tint },
           raised && styles.raised,
+          dense && styles.dense,
           selected && styles.selected,
         ]}
       >
@@ -76,6 +80,27 @@ export function ChipRow({ children }: { children: ReactNode }) {
   );
 }
 
+interface ChipGridProps extends ViewProps {
+  columnCount: number;
+}
+
+/** Lays out chips in equal columns. A chip with a longer label takes the width that it needs. */
+export function ChipGrid({ columnCount, children, ...rest }: ChipGridProps) {
+  // Just under 100%, so that rounding never wraps the last column.
+  const minWidth = `${99.9 / columnCount}%` as const;
+  return (
+    <Row wrap gap={0} style={styles.grid} {...rest}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((chip) => (
+          <View key={chip.key} style={[styles.gridCell, { minWidth }]}>
+            {chip}
+          </View>
+        ))}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   target: {
     minHeight: sizes.target,
@@ -94,6 +119,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  dense: { paddingHorizontal: space.tight },
   raised: { backgroundColor: colors.page, boxShadow: shadows.floating },
   selected: { borderColor: colors.ink, backgroundColor: colors.ink },
   row: {
@@ -102,5 +128,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -space.gutter,
     marginVertical: -space.tight,
   },
+  grid: { marginHorizontal: -space.tight },
+  gridCell: { maxWidth: '100%', paddingHorizontal: space.tight },
   rowContent: { gap: space.small, paddingHorizontal: space.gutter },
 });

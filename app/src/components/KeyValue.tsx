@@ -11,17 +11,15 @@ interface KeyValueProps {
   tone?: TextTone;
 }
 
-/** One fact of a record. Several stand in a `Card`. */
+/** One fact of a record. Several stand in a `Card`. A long value wraps below its label. */
 export function KeyValue({ label, value, tone }: KeyValueProps) {
   return (
-    <Row justify="space-between">
-      <Text tone="secondary" style={styles.label}>
-        {label}
-      </Text>
+    <Row wrap justify="space-between" style={styles.row}>
+      <Text tone="secondary">{label}</Text>
       {typeof value === 'object' ? (
         value
       ) : (
-        <Text variant="medium" tone={tone} align="right" grow>
+        <Text variant="medium" tone={tone} align="right" style={styles.value}>
           {value}
         </Text>
       )}
@@ -30,5 +28,6 @@ export function KeyValue({ label, value, tone }: KeyValueProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '60%' },
+  row: { rowGap: 0 },
+  value: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
-import { Row, useIsNarrow, useIsWide } from '@/components/layout';
+import { Row, useIsCompact, useIsNarrow, useIsWide } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { colors, sizes, space } from '@/constants/theme';
 
@@ -63,14 +63,17 @@ export interface ScreenProps extends ScreenBodyProps {
   /** Shows the back button; a function replaces going back. */
   back?: boolean | (() => void);
   actions?: ReactNode;
+  /** A select beside the title. It moves below the title when a back button leaves no room. */
+  filter?: ReactNode;
   /** Stays in view, above the keyboard: the place of the main button. */
   footer?: ReactNode;
 }
 
-export function Screen({ title, subtitle, back, actions, footer, ...body }: ScreenProps) {
+export function Screen({ title, subtitle, back, actions, filter, footer, ...body }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const titles = useIsNarrow() ? NARROW_TITLES : TITLES;
+  const isFilterBelow = useIsCompact() && Boolean(back);
   const banners = use(ScreenBannersContext);
   const standsOnTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
   const band = [styles.band, !body.fullWidth && styles.readable];
@@ -103,7 +106,9 @@ export function Screen({ title, subtitle, back, actions, footer, ...body }: Scre
               ) : null}
             </View>
             {actions ? <Row gap={space.small}>{actions}</Row> : null}
+            {!isFilterBelow && filter}
           </Row>
+          {isFilterBelow && filter ? <Row style={styles.filterRow}>{filter}</Row> : null}
           {banners}
         </View>
         <ScreenBody {...body} />
@@ -135,6 +140,7 @@ const styles = StyleSheet.create({
   readable: { maxWidth: sizes.readable },
   flush: { paddingHorizontal: 0 },
   header: { paddingBottom: 10 },
+  filterRow: { marginTop: -space.small, marginBottom: -space.tight },
   titles: { flex: 1, minHeight: sizes.target, justifyContent: 'center' },
   scrolled: { flexGrow: 1, paddingTop: space.hair, paddingBottom: space.section },
   footer: { borderTopWidth: 1, borderTopColor: colors.rule, paddingVertical: space.gap },

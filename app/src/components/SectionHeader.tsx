@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { isValidElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
@@ -17,7 +17,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, action, trailing }: SectionHeaderProps) {
   const tone = action?.disabled ? 'secondary' : 'ink';
   return (
-    <Row style={styles.header}>
+    <Row style={[styles.header, isValidElement(trailing) && styles.withControl]}>
       <Text role="heading" aria-level={2} variant="section" grow style={styles.title}>
         {title}
       </Text>
@@ -47,6 +47,7 @@ export function SectionHeader({ title, action, trailing }: SectionHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.target, marginTop: -space.tight, marginBottom: -10 },
+  withControl: { marginBottom: -space.tight },
   title: { paddingVertical: 10 },
   action: {
     minHeight: sizes.target,

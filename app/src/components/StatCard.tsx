@@ -30,7 +30,7 @@ export function StatCard({ label, value, note, icon, tone, onPress }: StatCardPr
       </Row>
       <FittedFigure variant="heading">{value}</FittedFigure>
       {note ? (
-        <Text variant="small" tone="secondary">
+        <Text variant="small" tone="secondary" style={styles.note}>
           {note}
         </Text>
       ) : null}
@@ -39,5 +39,6 @@ export function StatCard({ label, value, note, icon, tone, onPress }: StatCardPr
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between', gap: space.hair },
+  card: { flexGrow: 1, gap: space.hair },
+  note: { marginTop: 'auto' },
 });

@@ -17,6 +17,12 @@ export function useIsNarrow(): boolean {
   return useWindowDimensions().width < sizes.narrowBelow;
 }
 
+/** True on phones up to 384 points wide, and on wider ones with large text. */
+export function useIsCompact(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < sizes.compactBelow;
+}
+
 interface StackProps extends ViewProps {
   gap?: number;
   align?: ViewStyle['alignItems'];

@@ -100,6 +100,7 @@ export const sizes = {
   field: 48,
   mainButton: 52,
   narrowBelow: 360,
+  compactBelow: 385,
   /** From this window width the tabs stand at the left. */
   wideFrom: 900,
   readable: 760,

@@ -38,6 +38,8 @@ function formatsIn(language: Language) {
   const day = written(language === 'tr' ? 'd MMMM EEEE' : 'EEEE, d MMMM');
   const dayWithYear = written(language === 'tr' ? 'd MMMM yyyy EEEE' : 'EEEE, d MMMM yyyy');
   const dayNumber = written('d');
+  // Turkish calendars print Saturday as Cmt, where date-fns has Cts.
+  const weekdayShort = (value: LocalDate) => written('EEE')(value).replace('Cts', 'Cmt');
   const month = written('LLLL yyyy');
   const shortDate = (value: LocalDate, today: LocalDate) =>
     Math.abs(daysBetween(today, dateOf(value))) < 180 ? dayMonth(value) : date(value);
@@ -68,8 +70,8 @@ function formatsIn(language: Language) {
     dayNumber,
     /** Perşembe */
     weekday: written('EEEE'),
-    /** Per. Turkish calendars print Saturday as Cmt, where date-fns has Cts. */
-    weekdayShort: (value: LocalDate) => written('EEE')(value).replace('Cts', 'Cmt'),
+    /** Per */
+    weekdayShort,
     /** Ocak 2027 */
     month,
     /** Ocak */
@@ -88,6 +90,11 @@ function formatsIn(language: Language) {
     /** Bugün, Yarın, Dün; otherwise 12 Ocak Salı, with the year if it is another. */
     relativeDay: (value: LocalDate, today: LocalDate) =>
       nearDay(value, today) ?? (yearOf(value) === yearOf(today) ? day : dayWithYear)(value),
+    /** Bugün, Yarın, Dün; otherwise 12 Oca Sal, with the year as in `shortDate`. */
+    relativeDayShort(value: LocalDate, today: LocalDate) {
+      const parts = [shortDate(value, today), weekdayShort(value)];
+      return nearDay(value, today) ?? (language === 'tr' ? parts : parts.reverse()).join(' ');
+    },
     /** Yarın 17:00; 9 Oca 11:00 */
     relativeDateTime: (value: LocalDateTime, today: LocalDate) =>
       `${nearDay(value, today) ?? shortDate(value, today)} ${timeOf(value)}`,

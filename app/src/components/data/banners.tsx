@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refreshAccount } from '@/api/client';
 import { Notice } from '@/components';
+import { BannerReasonsContext } from '@/components/BannerReasonsContext';
 import { writeTo } from '@/components/writeTo';
 import { useFormat } from '@/i18n/useFormat';
 import { useOffline } from '@/store/connection';
@@ -35,6 +36,14 @@ export function StatusBanners() {
       )}
     </>
   );
+}
+
+/** Provides the disabled reasons that `StatusBanners` explains whenever they apply. */
+export function BannerReasonsProvider({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const reasons = [t('common.needsConnection'), format.refusal({ code: 'trial_ended' })];
+  return <BannerReasonsContext value={reasons}>{children}</BannerReasonsContext>;
 }
 
 /** The days left. It draws nothing outside a running trial. */

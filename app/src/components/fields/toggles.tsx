@@ -39,11 +39,13 @@ function ToggleRow({
         aria-checked={value}
         disabled={disabled}
         onPress={() => onChange(!value)}
-        style={[styles.row, disabled && styles.disabled]}
+        style={styles.row}
       >
         {leading}
         <Stack grow gap={0}>
-          <Text variant="medium">{label}</Text>
+          <Text variant="medium" tone={disabled ? 'secondary' : 'ink'}>
+            {label}
+          </Text>
           {hint ? (
             <Text variant="small" tone="secondary">
               {hint}
@@ -58,7 +60,7 @@ function ToggleRow({
 
 export function SwitchRow(props: ToggleProps) {
   const track = (
-    <View style={[styles.track, props.value && styles.trackOn]}>
+    <View style={[styles.track, props.value && styles.trackOn, props.disabled && styles.disabled]}>
       <View style={styles.thumb}>{props.value && <Icon name="checkmark" size={15} />}</View>
     </View>
   );
@@ -73,7 +75,14 @@ interface CheckRowProps extends ToggleProps {
 
 export function CheckRow({ radio, ...props }: CheckRowProps) {
   const box = (
-    <View style={[styles.box, radio && styles.round, props.value && styles.boxOn]}>
+    <View
+      style={[
+        styles.box,
+        radio && styles.round,
+        props.value && styles.boxOn,
+        props.disabled && styles.disabled,
+      ]}
+    >
       {props.value && <Icon name="checkmark" size={17} tone="inverse" />}
     </View>
   );

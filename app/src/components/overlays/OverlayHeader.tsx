@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
-import { Row, Stack } from '@/components/layout';
+import { Row, Stack, useIsNarrow } from '@/components/layout';
 import { Text } from '@/components/Text';
 
 export interface OverlayHeaderProps {
@@ -15,11 +15,17 @@ export interface OverlayHeaderProps {
 
 export function OverlayHeader({ title, subtitle, leading, onClose }: OverlayHeaderProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <Row gap={10}>
       {leading}
       <Stack grow gap={0}>
-        <Text role="heading" aria-level={2} variant="heading">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={isNarrow ? 'section' : 'heading'}
+          numberOfLines={3}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -113,7 +113,7 @@ export function CollectionsScreen({ route, navigation }: ScreenProps<'Collection
       scroll={false}
       title={t('charges.collections.title')}
       subtitle={t('charges.collections.subtitle')}
-      actions={<BranchFilter />}
+      filter={<BranchFilter />}
     >
       <CollectionList read={{ ...lines, refresh }} header={header} empty={emptyState()} />
       {adding && <OneOffChargeSheet onClose={() => setAdding(false)} />}

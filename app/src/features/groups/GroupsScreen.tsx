@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { usePagedRead } from '@/api/usePagedRead';
 import { useDisabledReason } from '@/api/useWrite';
-import { Button, Screen } from '@/components';
+import { Button, Screen, type ButtonProps } from '@/components';
 import { PagedList } from '@/components/data';
 import { BranchFilter } from '@/features/institution/BranchFilter';
 import { useBranches, useBranchId } from '@/features/institution/useBranches';
@@ -17,22 +17,20 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>) {
   const groups = usePagedRead('listGroups', { branchId });
   const disabledReason = useDisabledReason('createGroup');
   const mixesBranches = !branchId && branches.length > 1;
-  const addButton = (
-    <Button
-      icon="add"
-      label={t('groups.add')}
-      disabledReason={disabledReason}
-      onPress={() => navigation.navigate('GroupEditor')}
-    />
-  );
+  const addAction: ButtonProps = {
+    icon: 'add',
+    label: t('groups.add'),
+    disabledReason,
+    onPress: () => navigation.navigate('GroupEditor'),
+  };
 
   return (
     <Screen
       back={showsBack}
       title={t('groups.title')}
       subtitle={t('groups.subtitle')}
-      actions={branches.length > 1 && <BranchFilter />}
-      footer={groups.data?.items.length ? addButton : null}
+      filter={branches.length > 1 && <BranchFilter />}
+      footer={groups.data?.items.length ? <Button {...addAction} /> : null}
       scroll={false}
       flush
     >
@@ -52,7 +50,7 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>) {
           icon: 'people-outline',
           text: t('groups.empty'),
           detail: t('groups.emptyDetail'),
-          action: addButton,
+          action: addAction,
         }}
       />
     </Screen>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Row, Text } from '@/components';
 import { colors, space, tones } from '@/constants/theme';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 
 interface AttendanceCardProps {
@@ -26,7 +27,7 @@ export function AttendanceCard({ summary, onPress }: AttendanceCardProps) {
           </Text>
         )}
         <Text variant="small" tone="secondary" grow>
-          {counts.join(' · ') || t('lessonRow.noMarks')}
+          {dotted(...counts) || t('lessonRow.noMarks')}
         </Text>
       </Row>
       {summary.recent.length > 0 && (

@@ -2,7 +2,8 @@ import { isStaff } from '@kursiva/core/contract/endpoint';
 import type { Lesson } from '@kursiva/core/contract/lessonRecords';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Tag, TimeBox } from '@/components';
+import { ListRow, Tag, TimeBox, useIsCompact } from '@/components';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 import { useMembership } from '@/store/session';
@@ -38,6 +39,7 @@ function stateOf({ status, roster, makeupOfId }: Lesson, studentId?: string) {
 export function LessonRow({ lesson: stored, studentId, dated }: LessonRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const formatDay = useIsCompact() ? format.relativeDayShort : format.relativeDay;
   const navigation = useNavigation();
   const { today } = useNow();
   const { role } = useMembership();
@@ -61,8 +63,8 @@ export function LessonRow({ lesson: stored, studentId, dated }: LessonRowProps) 
           caption={dated ? format.shortDate(lesson.start, today) : undefined}
         />
       }
-      title={studentId ? format.relativeDay(lesson.start, today) : format.studentName(lesson.title)}
-      subtitle={facts.filter(Boolean).join(' · ') || format.duration(lesson.durationMin)}
+      title={studentId ? formatDay(lesson.start, today) : format.studentName(lesson.title)}
+      subtitle={dotted(...facts) || format.duration(lesson.durationMin)}
       trailing={state && <Tag label={t(`lessonRow.${state}`)} tone={LESSON_TONES[state]} />}
       onPress={() => navigation.navigate('LessonDetail', { lessonId: lesson.id })}
     />

@@ -37,7 +37,7 @@ export function CreditsScreen({ navigation }: ScreenProps<'Credits'>) {
       scroll={false}
       title={t('payments.credit.title')}
       subtitle={t('payments.credit.subtitle')}
-      actions={<BranchFilter />}
+      filter={<BranchFilter />}
     >
       {view === 'held' ? (
         <PagedList

@@ -80,7 +80,7 @@ export function DayPaymentsScreen({ route, navigation }: ScreenProps<'DayPayment
       scroll={false}
       title={t('payments.day.title')}
       subtitle={t('payments.day.subtitle')}
-      actions={<BranchFilter />}
+      filter={<BranchFilter />}
     >
       <PagedList
         read={{ ...payments, refresh }}

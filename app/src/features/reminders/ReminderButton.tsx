@@ -1,9 +1,8 @@
 import type { ReminderState } from '@kursiva/core/contract/reminders';
 import { dateOf } from '@kursiva/core/rules/dates';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useWrite } from '@/api/useWrite';
-import { Button, Stack, Text, toast } from '@/components';
+import { Button, Stack, Text, toast, useIsNarrow } from '@/components';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
@@ -21,7 +20,7 @@ export function ReminderButton({ charge, chargeIds }: ReminderButtonProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useNow();
-  const hasRoomForIcon = useWindowDimensions().width >= 360;
+  const isNarrow = useIsNarrow();
   const reminder = useWrite('sendReminder');
 
   async function send() {
@@ -54,7 +53,7 @@ export function ReminderButton({ charge, chargeIds }: ReminderButtonProps) {
       <Button
         small
         variant="secondary"
-        icon={hasRoomForIcon ? 'chatbubble-outline' : undefined}
+        icon={isNarrow ? undefined : 'chatbubble-outline'}
         label={t('messages.reminder.send')}
         busy={reminder.busy}
         disabledReason={

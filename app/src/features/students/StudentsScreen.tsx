@@ -63,7 +63,7 @@ export function StudentsScreen({ navigation }: ScreenProps<'Students'>) {
       subtitle={
         count === undefined ? ' ' : t('students.total', { count, total: format.count(count) })
       }
-      actions={manages && <BranchFilter />}
+      filter={manages && <BranchFilter />}
     >
       <Row gap={space.small} style={styles.search}>
         <Stack grow>

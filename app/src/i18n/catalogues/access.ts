@@ -71,16 +71,17 @@ export const en = {
     noSms: 'SMS is not set up, so nothing was sent. Share the code yourself.',
     resend: 'Resend',
     resent: 'A new code replaces the old one',
-    revoke: 'Revoke',
     revoking: {
       code: {
         title: 'Revoke this invitation?',
         message: '{{name}} will not be able to join with this code.',
+        action: 'Revoke',
         done: 'Invitation revoked',
       },
       access: {
         title: 'Revoke this access?',
         message: '{{name}} loses access to your institution at once. Their records stay.',
+        action: 'Revoke',
         done: 'Access revoked',
       },
     },
@@ -102,7 +103,7 @@ export const tr: typeof en = {
   inviteCodeHint: 'Kurumunuzun size verdiği 8 harf ve rakam.',
   sendCode: 'Kod gönder',
   codeTitle: 'Kodunuzu girin',
-  codeSent: '{{minutes}} dakika geçerli, 6 haneli bir kod gönderdik: {{to}}',
+  codeSent: '{{minutes}} dakika geçerli, 6 haneli bir kod gönderdik:\n{{to}}',
   code: 'Doğrulama kodu',
   signIn: 'Giriş yap',
   resendCode: 'Yeni kod gönder',
@@ -159,16 +160,17 @@ export const tr: typeof en = {
     noSms: 'SMS kurulu olmadığı için mesaj gönderilmedi. Kodu kendiniz paylaşın.',
     resend: 'Yeniden gönder',
     resent: 'Eski kodun yerine yenisi oluşturuldu',
-    revoke: 'İptal et',
     revoking: {
       code: {
         title: 'Davet iptal edilsin mi?',
         message: '{{name}} bu kodla artık katılamaz.',
+        action: 'Daveti iptal et',
         done: 'Davet iptal edildi',
       },
       access: {
         title: 'Erişim iptal edilsin mi?',
         message: '{{name}} kurumunuza erişimini hemen kaybeder. Kayıtları silinmez.',
+        action: 'Erişimi iptal et',
         done: 'Erişim iptal edildi',
       },
     },

@@ -266,7 +266,7 @@ export const tr: typeof en = {
     notCounted: 'Yapılmamış saatlik dersler ve paket yenilemeleri dahil değildir.',
     nothingDue: 'Vadesi gelen yok',
     emptyMonth: 'Bu ayda vadesi gelen alacak yok',
-    emptyDay: 'Bu günde vadesi gelen alacak yok',
+    emptyDay: 'Bu tarihte vadesi gelen alacak yok',
   },
   balance: {
     title: 'Kalan borç',

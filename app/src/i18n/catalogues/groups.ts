@@ -116,7 +116,7 @@ export const tr: typeof en = {
   membersNow_other: 'Grupta şu an {{count}} öğrenci var.',
   noTeachers: 'Bu şubede henüz öğretmen yok.',
   moveLessons: 'Gelecek dersleri de devret',
-  moveLessonsOn: 'O saatlerde boşsa dersleri {{name}} alır. Geçmiş dersler değişmez.',
+  moveLessonsOn: 'O saatlerde boşsa derslere {{name}} girer. Geçmiş dersler değişmez.',
   moveLessonsOff: 'Planlanmış derslere {{name}} girmeye devam eder.',
   create: 'Grubu oluştur',
   created: 'Grup oluşturuldu',

@@ -125,7 +125,7 @@ export const tr: typeof en = {
     emptyDetail: 'Her öğretmenin takvimde bir sütunu olur.',
     week: 'Haftalık program',
     weekHint: 'Takvimde aç',
-    away: 'Öğretmen izinli',
+    away: 'Öğretmen izni',
     awayHint: 'Vekil bulun veya dersleri havuza gönderin',
     handOver: 'Devret',
     handOverHint: 'Tüm ders ve grupları başkalarına verin',

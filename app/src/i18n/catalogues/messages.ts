@@ -122,7 +122,7 @@ export const tr: typeof en = {
     subtitle: 'Ne gönderildi, ne gönderilemedi',
     empty: 'Henüz SMS yok',
     emptyDetail: 'Hatırlatmalar ve davetler burada görünecek.',
-    noneWithStatus: 'Bu durumda SMS yok',
+    noneWithStatus: 'Bu filtreye uyan SMS yok',
     erased: 'Bir öğrenci silindiği için metin kaldırıldı.',
     goesOut: 'Gönderim: {{when}}',
     triedAgain: 'Yeni deneme: {{when}}',

@@ -138,7 +138,7 @@ export const tr: typeof en = {
   },
   credit: {
     title: 'Fazla ödeme',
-    subtitle: 'Borca sayılmamış para',
+    subtitle: 'Borca sayılmamış tutar',
     held: 'Bekleyen',
     use: 'Borca say',
     amount: 'Fazla ödeme {{amount}}',
@@ -156,7 +156,7 @@ export const tr: typeof en = {
     one: 'İade',
     by: 'Kaydeden: {{name}}',
     list: 'İadeler',
-    explanation: 'Geri verdiğiniz parayı kayda geçirir. Kursiva kendisi para göndermez.',
+    explanation: 'Geri verdiğiniz parayı kayda geçirir. Kursiva para transferi yapmaz.',
     note: 'Not (isteğe bağlı)',
     submit: 'İadeyi kaydet',
     done: '{{amount}} iade edildi',

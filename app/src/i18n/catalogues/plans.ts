@@ -263,7 +263,7 @@ export const tr: typeof en = {
     total: 'Toplam',
     then: {
       hourly:
-        'Geldiği ve gelmediği dersler ücretlenir, mazeretli olanlar ücretlenmez. Vade ay sonudur.',
+        'Geldiği ve gelmediği dersler ücretlendirilir, mazeretli olanlar ücretsizdir. Vade ay sonudur.',
       package:
         'Bu paket dolunca yenisi yazılır; vadesi {{days}} gün sonradır. Mazeretli dersler paketten düşmez.',
       monthly: 'Öğrenci gruptan ayrılana kadar her ay böyle sürer.',

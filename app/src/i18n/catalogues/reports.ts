@@ -64,7 +64,7 @@ export const tr: typeof en = {
   thousands: '{{value}} bin',
   millions: '{{value}} mn',
   attendanceRate: 'Devam oranı',
-  noRate: 'Bu dönemde geldi veya gelmedi olarak işaretlenen yok.',
+  noRate: 'Bu dönemde devam verisi yok.',
   perTeacher: 'Öğretmen başına ders',
   perTeacherNote: 'Yapılan dersler',
   cancelled: '{{value}} iptal',

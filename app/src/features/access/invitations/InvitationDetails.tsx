@@ -26,7 +26,7 @@ export function InvitationDetails({ invitation, onResent, onRevoked }: Invitatio
       message: t(`access.invitation.revoking.${revoked}.message`, {
         name: invitation.name ?? format.phone(targetPhone),
       }),
-      confirmLabel: t('access.invitation.revoke'),
+      confirmLabel: t(`access.invitation.revoking.${revoked}.action`),
       danger: true,
     });
     if (!confirmed || !(await send({ id }))) return;
@@ -50,7 +50,7 @@ export function InvitationDetails({ invitation, onResent, onRevoked }: Invitatio
           small
           variant="danger"
           icon="close-circle-outline"
-          label={t('access.invitation.revoke')}
+          label={t(`access.invitation.revoking.${revoked}.action`)}
           onPress={revoke}
           {...revoking}
         />

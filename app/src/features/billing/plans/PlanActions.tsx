@@ -45,12 +45,12 @@ export function EndPlanButton({ plan }: { plan: Plan }) {
   const { send, ...state } = useWrite('endPlan');
 
   async function end() {
-    const effect = hasUnusedRenewal(plan)
-      ? t('plans.end.unusedRenewal')
-      : t('plans.end.unpaid', { amount: money(plan.chargedKurus - plan.paidKurus) });
+    const unpaidKurus = plan.chargedKurus - plan.paidKurus;
+    const unpaidNote = unpaidKurus > 0 ? t('plans.end.unpaid', { amount: money(unpaidKurus) }) : '';
+    const effect = hasUnusedRenewal(plan) ? t('plans.end.unusedRenewal') : unpaidNote;
     const isSure = await confirm({
       title: t('plans.end.title'),
-      message: `${t('plans.end.message')} ${effect}`,
+      message: `${t('plans.end.message')} ${effect}`.trim(),
       confirmLabel: t('plans.end.action'),
     });
     if (isSure && (await send({ id: plan.id }))) toast(t('plans.end.done'));

@@ -43,6 +43,7 @@ export function DayCell({ date, due, chosen, onPress }: DayCellProps) {
           ? dotted(format.day(date), t(`charges.status.${standing}`), format.money(kurus))
           : dotted(format.day(date), t('charges.receivables.nothingDue'))
       }
+      hitSlop={space.hair}
       onPress={onPress}
       style={[
         styles.cell,

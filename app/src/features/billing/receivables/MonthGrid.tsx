@@ -9,7 +9,8 @@ import {
   type LocalMonth,
 } from '@kursiva/core/rules/dates';
 import { useTranslation } from 'react-i18next';
-import { Row, Stack, Tag, Text } from '@/components';
+import { StyleSheet } from 'react-native';
+import { Row, Stack, Tag, Text, useIsNarrow } from '@/components';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/i18n/useFormat';
 import { CHARGE_TONES } from '../ChargeStatusTag';
@@ -34,9 +35,10 @@ interface MonthGridProps {
 export function MonthGrid({ month, days, chosen, onChoose }: MonthGridProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isNarrow = useIsNarrow();
   const weeks = weeksOf(month);
   return (
-    <Stack gap={space.tight}>
+    <Stack gap={space.tight} style={isNarrow && styles.narrowGrid}>
       <Row gap={space.tight}>
         {weeks[0]?.map((date) => (
           <Text key={date} grow variant="tag" tone="secondary" align="center">
@@ -60,7 +62,7 @@ export function MonthGrid({ month, days, chosen, onChoose }: MonthGridProps) {
           ))}
         </Row>
       ))}
-      <Row wrap gap={6} justify="center" style={{ paddingTop: space.tight }}>
+      <Row wrap gap={6} justify="center" style={styles.legend}>
         {(['overdue', 'pending', 'paid'] as const).map((standing) => (
           <Tag
             key={standing}
@@ -73,3 +75,9 @@ export function MonthGrid({ month, days, chosen, onChoose }: MonthGridProps) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // Extends into the gutters, so that each cell with its hit slop is 44 points wide at 320.
+  narrowGrid: { marginHorizontal: -space.gap },
+  legend: { paddingTop: space.tight },
+});

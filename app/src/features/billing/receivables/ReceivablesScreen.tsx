@@ -30,7 +30,7 @@ export function ReceivablesScreen({ route, navigation }: ScreenProps<'Receivable
     back: true,
     title: t('charges.receivables.title'),
     subtitle: t('charges.receivables.subtitle'),
-    actions: <BranchFilter />,
+    filter: <BranchFilter />,
   };
   const views = (
     <Segmented

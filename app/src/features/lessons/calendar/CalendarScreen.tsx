@@ -63,6 +63,8 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>) {
     onPlan: () => navigation.navigate('LessonEditor', { ...filtered, date }),
   };
 
+  const isEmpty = columns.every(({ live }) => live.length === 0);
+  const isClosed = columns.every(({ closure }) => closure);
   const grid = (
     <Stack grow style={styles.edgeToEdge}>
       <Grid
@@ -77,7 +79,7 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>) {
         onPlan={staff ? planAt : undefined}
         onOpenColumn={staff ? openColumn : undefined}
       />
-      {columns.every(({ live }) => live.length === 0) && <NoLessons />}
+      {isEmpty && !isClosed && <NoLessons />}
       <FloatingActions {...controls} columns={columns} />
     </Stack>
   );

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@kursiva/core/rules/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Row, Text, Touchable, useIsWide } from '@/components';
+import { Icon, Row, Text, Touchable, useIsNarrow, useIsWide } from '@/components';
 import { colors, radius } from '@/constants/theme';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
@@ -16,8 +16,14 @@ interface WeekTilesProps {
 
 export function WeekTiles({ days, chosen, onChoose }: WeekTilesProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
-    <Row role="radiogroup" aria-label={t('common.date')} gap={0} style={styles.week}>
+    <Row
+      role="radiogroup"
+      aria-label={t('common.date')}
+      gap={0}
+      style={isNarrow ? styles.narrowWeek : styles.week}
+    >
       {days.map((day) => (
         <Tile
           key={day.key}
@@ -81,6 +87,8 @@ function Tile({ day, isChosen, onPress }: { day: Column; isChosen: boolean; onPr
 
 const styles = StyleSheet.create({
   week: { marginHorizontal: -3 },
+  // Seven 44-point targets need 308 of a small phone's 320 points.
+  narrowWeek: { marginHorizontal: -14 },
   target: { flex: 1, paddingHorizontal: 3, borderRadius: radius.card },
   tile: {
     alignItems: 'center',

@@ -1,9 +1,7 @@
 import type { FreeSlot } from '@kursiva/core/contract/freeSlot';
 import { timeOf } from '@kursiva/core/rules/dates';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Chip, Row, Stack, Text } from '@/components';
+import { Chip, ChipGrid, Stack, Text, useIsNarrow, useIsWide } from '@/components';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/i18n/useFormat';
 import { isSeries } from './lessonValues';
@@ -37,46 +35,58 @@ export function FreeSlotOffers({ values, change, slots, rooms = [] }: FreeSlotOf
   }
   return (
     <>
-      <Offers label={t('lessonEditor.freeRooms')}>
-        {rooms.map((room) => (
-          <Chip
-            key={room}
-            tone="accent"
-            icon="checkmark"
-            label={room}
-            onPress={() => change({ room })}
-          />
-        ))}
-      </Offers>
-      <Offers label={t(weekly ? 'lessonEditor.freeEveryWeek' : 'lessonEditor.freeTimes')}>
-        {inOrder.map((slot) => (
-          <Chip
-            key={slot.start}
-            tone="accent"
-            icon="checkmark"
-            label={labelOf(slot)}
-            onPress={() => change(slot)}
-          />
-        ))}
-      </Offers>
+      <Offers
+        label={t('lessonEditor.freeRooms')}
+        offers={rooms.map((room) => ({ key: room, label: room, onPress: () => change({ room }) }))}
+      />
+      <Offers
+        label={t(weekly ? 'lessonEditor.freeEveryWeek' : 'lessonEditor.freeTimes')}
+        offers={inOrder.map((slot) => ({
+          key: slot.start,
+          label: labelOf(slot),
+          onPress: () => change(slot),
+        }))}
+      />
     </>
   );
 }
 
-function Offers({ label, children }: { label: string; children: ReactNode[] }) {
-  if (children.length === 0) return null;
+interface OffersProps {
+  label: string;
+  offers: { key: string; label: string; onPress: () => void }[];
+}
+
+/** The number of columns in which labels of up to `labelLength` characters fit on a phone. */
+function getColumnCount(labelLength: number): number {
+  if (labelLength <= 'Cmt 17:00'.length) return 3;
+  return labelLength <= '30 Oca Cmt 17:00'.length ? 2 : 1;
+}
+
+function Offers({ label, offers }: OffersProps) {
+  const isNarrow = useIsNarrow();
+  const isWide = useIsWide();
+  if (offers.length === 0) return null;
+  const maxLabelLength = Math.max(...offers.map((offer) => offer.label.length));
   return (
     <Stack gap={space.hair}>
       <Text variant="label" tone="secondary">
         {label}
       </Text>
-      <Row wrap role="group" aria-label={label} style={styles.chips}>
-        {children}
-      </Row>
+      <ChipGrid
+        role="group"
+        aria-label={label}
+        columnCount={isWide ? 3 : getColumnCount(maxLabelLength)}
+      >
+        {offers.map(({ key, ...offer }) => (
+          <Chip
+            key={key}
+            dense
+            tone="accent"
+            icon={isNarrow ? undefined : 'checkmark'}
+            {...offer}
+          />
+        ))}
+      </ChipGrid>
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0, columnGap: space.small },
-});

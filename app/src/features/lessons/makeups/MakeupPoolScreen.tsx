@@ -60,7 +60,7 @@ function Pool({ route, navigation }: ScreenProps<'MakeupPool'>) {
       back={showsBack}
       title={t(manages ? 'makeups.title' : 'makeups.ownTitle')}
       subtitle={counts ? t('makeups.waiting', { count: counts.open }) : ' '}
-      actions={manages && !studentId && <BranchFilter />}
+      filter={manages && !studentId && <BranchFilter />}
     >
       <PagedList
         read={pool}

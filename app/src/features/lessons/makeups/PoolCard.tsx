@@ -2,8 +2,20 @@ import type { Teacher } from '@kursiva/core/contract/institution';
 import type { PoolEntry } from '@kursiva/core/contract/makeups';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDisabledReason } from '@/api/useWrite';
-import { Avatar, Button, Card, Divider, IconButton, ListRow, Row, Stack, Text } from '@/components';
+import {
+  Avatar,
+  Button,
+  Card,
+  Divider,
+  IconButton,
+  ListRow,
+  Row,
+  Stack,
+  Text,
+  useIsWide,
+} from '@/components';
 import { space } from '@/constants/theme';
 import { useMembership } from '@/store/session';
 import { ApproveButton } from './ApproveButton';
@@ -25,6 +37,7 @@ export function PoolCard({ entry, activeTeachers, onOpen, onPropose }: PoolCardP
   const navigation = useNavigation();
   const teaches = useMembership().role === 'teacher';
   const disabled = Boolean(useDisabledReason('createLessons'));
+  const isWide = useIsWide();
   const { lostLesson, items, firstFreeSlot } = entry;
   const [item] = items;
   const title = words.title(entry);
@@ -70,17 +83,19 @@ export function PoolCard({ entry, activeTeachers, onOpen, onPropose }: PoolCardP
 
   const { label, value } = standing();
   return (
-    <Card aria-label={title}>
-      <ListRow
-        bare
-        leading={<Avatar name={title} icon={lostLesson.groupId ? 'people' : undefined} />}
-        title={title}
-        subtitle={words.loss(item)}
-        trailing={item.status === 'open' ? <AgeTag item={item} /> : <MakeupTag item={item} />}
-        onPress={onOpen}
-      />
-      <Divider />
-      <Row gap={space.hair}>
+    <Card aria-label={title} style={isWide && styles.singleRow}>
+      <Stack grow={isWide}>
+        <ListRow
+          bare
+          leading={<Avatar name={title} icon={lostLesson.groupId ? 'people' : undefined} />}
+          title={title}
+          subtitle={words.loss(item)}
+          trailing={item.status === 'open' ? <AgeTag item={item} /> : <MakeupTag item={item} />}
+          onPress={onOpen}
+        />
+      </Stack>
+      {!isWide && <Divider />}
+      <Row grow={isWide} gap={space.hair}>
         <Stack grow gap={0}>
           <Text variant="small" tone="secondary">
             {label}
@@ -98,3 +113,7 @@ export function PoolCard({ entry, activeTeachers, onOpen, onPropose }: PoolCardP
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  singleRow: { flexDirection: 'row', alignItems: 'center', gap: space.gutter },
+});

@@ -4,17 +4,16 @@ import type { Refusal } from '@kursiva/core/contract/refusal';
 import { wallClockOf } from '@kursiva/core/rules/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useRead } from '@/api/useRead';
 import { useWrite } from '@/api/useWrite';
 import {
   Button,
   Chip,
+  ChipGrid,
   Columns,
   DateTimeField,
   Field,
   Notice,
-  Row,
   SelectField,
   Sheet,
   Skeleton,
@@ -22,7 +21,6 @@ import {
   toast,
 } from '@/components';
 import { Loaded } from '@/components/data';
-import { space } from '@/constants/theme';
 import { useBranches } from '@/features/institution/useBranches';
 import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
@@ -74,16 +72,11 @@ export function ProposalSheet({ lesson, items, onClose }: ProposalSheetProps) {
       <Field label={t('lessonEditor.freeTimes')}>
         <Loaded read={offers} skeleton={<Skeleton rows={1} />}>
           {({ slots }) => (
-            <Row
-              wrap
-              gap={0}
-              role="radiogroup"
-              aria-label={t('lessonEditor.freeTimes')}
-              style={styles.chips}
-            >
+            <ChipGrid columnCount={2} role="radiogroup" aria-label={t('lessonEditor.freeTimes')}>
               {slots.map((offer) => (
                 <Chip
                   key={offer.start}
+                  dense
                   tone="accent"
                   label={`${format.dayMonth(offer.start)} ${format.weekdayShort(offer.start)} ${format.time(offer.start)}`}
                   selected={offer.start === slot?.start}
@@ -91,7 +84,7 @@ export function ProposalSheet({ lesson, items, onClose }: ProposalSheetProps) {
                 />
               ))}
               {slots.length === 0 && <Text tone="secondary">{t('makeups.noneFree')}</Text>}
-            </Row>
+            </ChipGrid>
           )}
         </Loaded>
       </Field>
@@ -130,7 +123,3 @@ export function ProposalSheet({ lesson, items, onClose }: ProposalSheetProps) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { columnGap: space.small },
-});

@@ -20,7 +20,7 @@ export function OwedCards({ dashboard }: { dashboard: Dashboard }) {
   }
 
   return (
-    <CardPair fills>
+    <CardPair fills={!dashboard.firstSteps}>
       <StatCard
         icon={isLate ? 'alert-circle' : 'checkmark-circle'}
         tone={isLate ? 'danger' : 'accent'}

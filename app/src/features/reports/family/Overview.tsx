@@ -2,7 +2,7 @@ import type { StudentOverview } from '@kursiva/core/contract/homes';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, SectionHeader } from '@/components';
+import { Notice, SectionHeader, useIsWide } from '@/components';
 import { space } from '@/constants/theme';
 import { BalanceCard } from '@/features/billing/BalanceCard';
 import { AttendanceCard } from '@/features/lessons/AttendanceCard';
@@ -41,38 +41,46 @@ function MakeupsOwed({ student }: OverviewProps) {
 export function Overview({ student, children }: OverviewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isWide = useIsWide();
+
+  const balance = <BalanceCard studentId={student.id} balance={student.balance} />;
+  const lessons = (
+    <>
+      <SectionHeader
+        title={t('homes.family.upcoming')}
+        action={{
+          label: t('common.seeAll'),
+          onPress: () => navigation.navigate('FamilyLessons', { when: 'upcoming' }),
+        }}
+      />
+      {student.upcoming.map((lesson) => (
+        <LessonRow key={lesson.id} lesson={lesson} studentId={student.id} />
+      ))}
+      {student.upcoming.length === 0 && <EmptySection text={t('homes.family.nothingUpcoming')} />}
+      <MakeupsOwed student={student} />
+    </>
+  );
+  const details = (
+    <>
+      {children}
+      <SectionHeader title={t('homes.family.attendance')} />
+      <AttendanceCard
+        summary={student.attendance}
+        onPress={() => navigation.navigate('FamilyLessons', { when: 'past' })}
+      />
+    </>
+  );
+
   return (
     <TwoPanes
       gap={space.section}
       first={
         <>
-          <BalanceCard studentId={student.id} balance={student.balance} />
-          <SectionHeader
-            title={t('homes.family.upcoming')}
-            action={{
-              label: t('common.seeAll'),
-              onPress: () => navigation.navigate('FamilyLessons', { when: 'upcoming' }),
-            }}
-          />
-          {student.upcoming.map((lesson) => (
-            <LessonRow key={lesson.id} lesson={lesson} studentId={student.id} />
-          ))}
-          {student.upcoming.length === 0 && (
-            <EmptySection text={t('homes.family.nothingUpcoming')} />
-          )}
-          <MakeupsOwed student={student} />
+          {balance}
+          {isWide ? details : lessons}
         </>
       }
-      second={
-        <>
-          {children}
-          <SectionHeader title={t('homes.family.attendance')} />
-          <AttendanceCard
-            summary={student.attendance}
-            onPress={() => navigation.navigate('FamilyLessons', { when: 'past' })}
-          />
-        </>
-      }
+      second={isWide ? lessons : details}
     />
   );
 }

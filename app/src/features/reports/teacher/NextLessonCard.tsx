@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@kursiva/core/rules/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Icon, SummaryCard } from '@/components';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 
@@ -25,7 +26,7 @@ export function NextLessonCard({ lessons }: { lessons: Lesson[] }) {
           : t('homes.teacher.nextLesson', { day: format.relativeDay(next.start, today) })
       }
       value={format.timeRange(next.start, next.durationMin)}
-      note={[next.title, next.room].filter(Boolean).join(' · ')}
+      note={dotted(next.title, next.room)}
       badge={<Icon name="chevron-forward" size={18} tone="muted" />}
       onPress={() => navigation.navigate('LessonDetail', { lessonId: next.id })}
     />

@@ -55,7 +55,7 @@ export function ParentCard({ parent, invitations, onEdit }: ParentCardProps) {
           <Divider />
           <SwitchRow
             label={t('students.parents.smsOptIn')}
-            hint={update.disabledReason ?? t('students.parents.smsOptInHint')}
+            hint={t('students.parents.smsOptInHint')}
             value={parent.smsOptIn}
             onChange={(smsOptIn) => update.send({ id, smsOptIn })}
             disabled={Boolean(update.disabledReason)}

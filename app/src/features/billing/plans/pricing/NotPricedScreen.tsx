@@ -66,7 +66,7 @@ export function NotPricedScreen({ route, navigation }: ScreenProps<'NotPriced'>)
       scroll={false}
       title={t('plans.pricing.unpriced')}
       subtitle={t('plans.pricing.subtitle')}
-      actions={!studentId && <BranchFilter />}
+      filter={!studentId && <BranchFilter />}
     >
       <PagedList
         read={{ ...read, data: batches }}

@@ -36,7 +36,7 @@ export function ClosedDaysScreen({ navigation }: ScreenProps<'ClosedDays'>) {
   function describe(day: ClosedDay) {
     if (branches.length < 2) return periodText(day);
     const branch = branches.find(({ id }) => id === day.branchId);
-    return `${periodText(day)} · ${branch?.name ?? t('common.allBranches')}`;
+    return `${periodText(day)}\n${branch?.name ?? t('common.allBranches')}`;
   }
 
   return (

@@ -37,6 +37,7 @@ export function HolidaysScreen() {
     return { ...holiday, id, name, isTicked: true, ...edits[id] };
   });
   const open = holidays.filter(({ isClosed }) => !isClosed);
+  const closed = holidays.filter(({ isClosed }) => isClosed);
   const ticked = open.filter(({ isTicked }) => isTicked);
   const edited = holidays.find(({ id }) => id === editedId);
   const edit = (id: string, change: Edit) =>
@@ -69,7 +70,7 @@ export function HolidaysScreen() {
       </Text>
       <Loaded read={offer}>
         {() =>
-          holidays.map(({ id, name, ...holiday }) =>
+          [...open, ...closed].map(({ id, name, ...holiday }) =>
             holiday.isClosed ? (
               <ListRow
                 key={id}
