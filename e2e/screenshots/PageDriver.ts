@@ -84,7 +84,7 @@ export class PageDriver {
   /** Scrolls to the end of content that is up to three viewports long. Returns whether it did. */
   scrollToEnd(): Promise<boolean> {
     return this.page.evaluate(() => {
-      const centerElement = document.elementFromPoint(innerWidth / 2, innerHeight * 0.6);
+      const centerElement = document.elementFromPoint(innerWidth / 2, innerHeight / 2);
       for (let element = centerElement; element; element = element.parentElement) {
         const { overflowX, overflowY } = getComputedStyle(element);
         if (overflowY !== 'auto' || overflowX === 'auto') continue;

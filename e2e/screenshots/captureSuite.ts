@@ -1,9 +1,10 @@
 import type { Language } from '@kursiva/core/rules/language';
 import type { Browser, ViewportSize } from '@playwright/test';
+import { findAxeViolations } from '../support/axe';
 import { collectConsoleErrors, openApp, redirectApiRequests } from '../support/browser';
 import { METRO_URL } from '../support/exportApp';
 import { OUTPUT_DIRECTORY } from './environment';
-import { findAxeViolations, findTextOverflow } from './pageChecks';
+import { findTextOverflow } from './findTextOverflow';
 import { PageDriver } from './PageDriver';
 import { getTitle, type Scenario, type Suite } from './scenario';
 
@@ -12,6 +13,13 @@ export const VIEWPORTS = {
   smallPhone: { width: 320, height: 640 },
   desktop: { width: 1280, height: 800 },
 };
+
+/** Returns the standard viewport of `width`, or else one with a phone's height. */
+export const getViewport = (width: number): ViewportSize =>
+  Object.values(VIEWPORTS).find((viewport) => viewport.width === width) ?? {
+    ...VIEWPORTS.phone,
+    width,
+  };
 
 const LOAD_TIMEOUT_MS = 120_000;
 const ACTION_TIMEOUT_MS = 8_000;
@@ -29,18 +37,16 @@ export interface Screenshot {
 
 interface CaptureOptions {
   language: Language;
-  viewports: ViewportSize[];
+  viewport: ViewportSize;
   runsAxe?: boolean;
-  deviceScaleFactor?: number;
 }
 
-/** Runs each scenario of `suite` once and captures it in every viewport. */
+/** Runs and captures each scenario of `suite`. A screen that scrolls is captured at its end too. */
 export async function captureSuite(browser: Browser, suite: Suite, options: CaptureOptions) {
-  const { language, viewports, runsAxe, deviceScaleFactor } = options;
+  const { language, viewport, runsAxe } = options;
   const context = await browser.newContext({
     baseURL: METRO_URL ?? suite.caller.url,
-    viewport: viewports[0],
-    deviceScaleFactor,
+    viewport,
     locale: language === 'tr' ? 'tr-TR' : 'en-GB',
     reducedMotion: 'reduce',
   });
@@ -61,7 +67,7 @@ export async function captureSuite(browser: Browser, suite: Suite, options: Capt
   }
 
   async function saveScreenshot({ page }: PageDriver, title: string, knownErrors: string[] = []) {
-    const width = page.viewportSize()?.width ?? 0;
+    const { width } = viewport;
     const path = `${language}-${width}/${title}.png`;
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${path}`, timeout: LOAD_TIMEOUT_MS });
     const { overflowingTexts, truncatedTexts } = await findTextOverflow(page);
@@ -78,17 +84,11 @@ export async function captureSuite(browser: Browser, suite: Suite, options: Capt
     const title = getTitle(suite, scenario);
     await driver.navigateTo(scenario.path);
     await scenario.steps?.(driver);
-    // Reversed, so that the next scenario's steps run in the first viewport again.
-    for (const viewport of viewports.toReversed()) {
-      await driver.page.setViewportSize(viewport);
+    await driver.waitForIdle();
+    await saveScreenshot(driver, title, runsAxe ? await findAxeViolations(driver.page) : []);
+    if (await driver.scrollToEnd()) {
       await driver.waitForIdle();
-      // Both phone viewports render the same markup, so axe skips the small one.
-      const isAudited = runsAxe && viewport !== VIEWPORTS.smallPhone;
-      await saveScreenshot(driver, title, isAudited ? await findAxeViolations(driver.page) : []);
-      if (viewport === VIEWPORTS.phone && (await driver.scrollToEnd())) {
-        await driver.waitForIdle();
-        await saveScreenshot(driver, `${title}-end`);
-      }
+      await saveScreenshot(driver, `${title}-end`);
     }
   }
 

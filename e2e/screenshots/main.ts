@@ -3,7 +3,7 @@ import type { Browser } from '@playwright/test';
 import { rm } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import exportApp from '../support/exportApp';
-import { captureSuite, VIEWPORTS, type Screenshot } from './captureSuite';
+import { captureSuite, getViewport, VIEWPORTS, type Screenshot } from './captureSuite';
 import { writeContactSheets } from './contactSheets';
 import { OUTPUT_DIRECTORY, withDemoEnvironment } from './environment';
 import { writeReadmeImages } from './readmeImages';
@@ -15,7 +15,7 @@ const USAGE = `npm run screens -- [pattern…] [options]
 Captures the scenarios whose title, such as owner-calendar, matches a pattern (default: all).
 
   --language tr|en       Capture only this language
-  --width 320|390|1280   Capture only this width; may be repeated
+  --width <points>       Viewport width; may be repeated (default: 390, 320 and 1280)
   --workers <count>      Number of pages that run in parallel (default: 2)
   --database <name>      Keep the demo school in this database and reuse it
   --skip-axe             Skip the accessibility audit
@@ -36,27 +36,30 @@ const { values: options, positionals: patterns } = parseArgs({
   },
 });
 const languages = LANGUAGES.filter((language) => options.language?.includes(language) ?? true);
-const viewports = Object.values(VIEWPORTS).filter(
-  ({ width }) => options.width?.includes(String(width)) ?? true,
-);
+const viewports = options.width?.map(Number).map(getViewport) ?? Object.values(VIEWPORTS);
 const workerCount = Number(options.workers);
 const titlePattern = new RegExp(patterns.join('|'));
 
-const hasValidOptions = languages.length > 0 && viewports.length > 0 && workerCount >= 1;
+const hasValidOptions =
+  languages.length > 0 && viewports.every(({ width }) => width > 0) && workerCount >= 1;
 if (options.help || !hasValidOptions) {
   console.log(USAGE);
   process.exit(options.help ? 0 : 1);
 }
 
 async function captureSuites(browser: Browser, suites: Suite[]): Promise<Screenshot[]> {
-  const jobs = languages.flatMap((language) => suites.map((suite) => ({ language, suite })));
+  const jobs = languages.flatMap((language) =>
+    viewports.flatMap((viewport) => suites.map((suite) => ({ language, viewport, suite }))),
+  );
   const sharedIterator = jobs.entries();
   const results: Screenshot[][] = [];
   async function runWorker() {
-    for (const [index, { language, suite }] of sharedIterator) {
+    for (const [index, { language, viewport, suite }] of sharedIterator) {
       const runsAxe = !options['skip-axe'];
-      results[index] = await captureSuite(browser, suite, { language, viewports, runsAxe });
-      console.log(`${language} ${suite.name}: ${suite.scenarios.length} scenarios`);
+      results[index] = await captureSuite(browser, suite, { language, viewport, runsAxe });
+      console.log(
+        `${language}-${viewport.width} ${suite.name}: ${suite.scenarios.length} scenarios`,
+      );
     }
   }
   await Promise.all(Array.from({ length: workerCount }, runWorker));

@@ -21,24 +21,17 @@ const README_IMAGES = [
   { fileName: 'desktop.png', viewport: VIEWPORTS.desktop, titles: ['owner-calendar'] },
 ];
 
-/** Keeps text sharp at the README's width, with each file under 300 KB. */
-const DEVICE_SCALE_FACTOR = 1;
-
 const STYLE = `
   main { display: flex; gap: 24px; padding: 24px; width: max-content; background: #dde2e9 }
-  img { border-radius: 24px }`;
+  img { border-radius: 20px }`;
 
 /** Captures each image's scenarios in Turkish and composes them side by side, in suite order. */
 export async function writeReadmeImages(browser: Browser, suites: Suite[]) {
-  const page = await browser.newPage({ deviceScaleFactor: DEVICE_SCALE_FACTOR });
+  const page = await browser.newPage();
   for (const { fileName, viewport, titles } of README_IMAGES) {
     let html = '';
     for (const suite of filterSuites(suites, (title) => titles.includes(title))) {
-      const screenshots = await captureSuite(browser, suite, {
-        language: 'tr',
-        viewports: [viewport],
-        deviceScaleFactor: DEVICE_SCALE_FACTOR,
-      });
+      const screenshots = await captureSuite(browser, suite, { language: 'tr', viewport });
       for (const { path } of screenshots.filter(({ title }) => titles.includes(title))) {
         const base64 = await readFile(`${OUTPUT_DIRECTORY}/${path}`, 'base64');
         html += `<img width="${viewport.width}" src="data:image/png;base64,${base64}">`;

@@ -1,3 +1,4 @@
+import { newPhone } from '../../../server/test/support/school';
 import { defineScenario } from '../scenario';
 
 export const signedOutScenarios = [
@@ -8,7 +9,7 @@ export const signedOutScenarios = [
   }),
   defineScenario('invitation', 'Invite', { code: '7KQ4M2XD' }),
   defineScenario('sign-in-code', 'SignIn', undefined, async (driver) => {
-    await driver.fill('access.identifier', '0532 000 99 99');
+    await driver.fill('access.identifier', newPhone());
     await driver.tap('access.sendCode');
   }),
 ];

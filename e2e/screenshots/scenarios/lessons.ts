@@ -75,7 +75,7 @@ export function listPlanningScenarios(ids: DemoIds) {
     defineScenario('group-leave', 'GroupDetail', group, tapEach('groups.leaveNamed')),
     defineScenario('group-new', 'GroupEditor'),
     defineScenario('group-edit', 'GroupEditor', group),
-    defineScenario('group-remove', 'GroupEditor', group, tapEach('groups.remove')),
+    defineScenario('group-remove', 'GroupDetail', group, tapEach('groups.remove')),
     defineScenario('closed-days', 'ClosedDays'),
     defineScenario('closed-days-reopen', 'ClosedDays', undefined, tapEach('Bina bakımı')),
     defineScenario('closed-days-new', 'ClosedDayEditor'),

@@ -13,7 +13,7 @@ export function listMoneyScenarios(ids: DemoIds) {
     defineScenario('collect-too-much', 'ChargeDetail', overdue, async (driver) => {
       await driver.tap('charges.collect');
       await driver.fill('common.amount', '90.000');
-      await driver.tap('payments.collect.submit');
+      await driver.tap('charges.collect');
     }),
     defineScenario('charge-new', 'Collections', {}, tapEach('charges.oneOff.action')),
     defineScenario('charge', 'ChargeDetail', overdue),
@@ -34,7 +34,12 @@ export function listMoneyScenarios(ids: DemoIds) {
     defineScenario('day-payments', 'DayPayments', { date: '2027-01-20' }),
     defineScenario('reports', 'Reports'),
     defineScenario('reports-months', 'Reports', undefined, tapEach('reports.monthByMonth')),
-    defineScenario('reports-period', 'Reports', undefined, tapEach('reports.periods.custom')),
+    defineScenario(
+      'reports-period',
+      'Reports',
+      undefined,
+      tapEach('reports.period', 'reports.periods.custom'),
+    ),
   ];
 }
 
