@@ -27,9 +27,9 @@ test('acceptance 5: ₺1.000 in three instalments is ₺333,34, ₺333,33 and �
   );
   await button(page, 'Save plan').click();
 
-  await expect(card(page, 'Instalment 1/3')).toContainText(/due 31 Jan.*₺333,34/);
-  await expect(card(page, 'Instalment 2/3')).toContainText(/due 28 Feb.*₺333,33/);
-  await expect(card(page, 'Instalment 3/3')).toContainText(/due 31 Mar.*₺333,33/);
+  await expect(card(page, 'Instalment 1/3')).toContainText(/due 31\sJan.*₺333,34/);
+  await expect(card(page, 'Instalment 2/3')).toContainText(/due 28\sFeb.*₺333,33/);
+  await expect(card(page, 'Instalment 3/3')).toContainText(/due 31\sMar.*₺333,33/);
 
   await button(page, 'Collect several at once').click();
   await confirmWith(page, 'Collect ₺1.000,00');
@@ -72,6 +72,7 @@ test('a package runs out and renews at a new price, until it is told not to', as
   await confirmWith(page, 'End plan');
   await button(page, 'Resume plan').click();
   await confirmWith(page, 'Resume plan');
+  await page.getByRole('switch', { name: 'Do not renew', checked: true }).click();
   await expect(renewal).toContainText('Pending');
 });
 

@@ -3,7 +3,7 @@ import type { Browser, ViewportSize } from '@playwright/test';
 import { findAxeViolations } from '../support/axe';
 import { collectConsoleErrors, openApp, redirectApiRequests } from '../support/browser';
 import { METRO_URL } from '../support/exportApp';
-import { OUTPUT_DIRECTORY } from './environment';
+import { NOW, OUTPUT_DIRECTORY } from './environment';
 import { findTextOverflow } from './findTextOverflow';
 import { PageDriver } from './PageDriver';
 import { getTitle, type Scenario, type Suite } from './scenario';
@@ -57,7 +57,7 @@ export async function captureSuite(browser: Browser, suite: Suite, options: Capt
   async function openPage() {
     const page = await context.newPage();
     page.setDefaultTimeout(LOAD_TIMEOUT_MS);
-    await openApp(page, suite.caller, '/', language);
+    await openApp(page, { caller: suite.caller, path: '/', language, serverTime: new Date(NOW) });
     const driver = new PageDriver(page, language);
     await driver.interceptRequests();
     await page.getByRole('heading').first().waitFor();

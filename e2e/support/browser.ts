@@ -27,11 +27,20 @@ export function collectConsoleErrors(context: BrowserContext): string[] {
   return errors;
 }
 
+interface OpenAppOptions {
+  caller: Caller;
+  path: string;
+  language: Language;
+  /** Sets the stored clock skew, as an earlier response from the server would have. */
+  serverTime: Date;
+}
+
 /** Opens the app at `path`, signed in as `caller`, with otherwise empty storage. */
-export async function openApp(page: Page, caller: Caller, path: string, language: Language) {
+export async function openApp(page: Page, { caller, path, language, serverTime }: OpenAppOptions) {
   const serializeStore = (state: object) => JSON.stringify({ state, version: 0 });
   const session = caller.token && {
     'kursiva.token': caller.token,
+    'kursiva.clock': serializeStore({ skewMs: serverTime.getTime() - Date.now() }),
     'kursiva.session': serializeStore({
       account: await caller.call('getAccount', {}),
       membershipId: caller.membershipId,

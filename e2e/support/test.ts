@@ -43,8 +43,10 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 
   school: async ({ server }, provide) => provide(await createSchool(server)),
 
-  open: ({ page }, provide) =>
-    provide((caller, path = '/', language = 'en') => openApp(page, caller, path, language)),
+  open: ({ page, server }, provide) =>
+    provide((caller, path = '/', language = 'en') =>
+      openApp(page, { caller, path, language, serverTime: server.clock.now() }),
+    ),
 });
 
 /** Makes the server unreachable, also across a reload, until the result is called. */

@@ -1,5 +1,5 @@
 import { searchKey } from '@kursiva/core/rules/searchKey';
-import { useState } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -8,7 +8,7 @@ import {
   type LayoutRectangle,
   type ViewStyle,
 } from 'react-native';
-import DropDownPicker from 'react-native-dropdown-picker';
+import DropDownPicker, { type ItemType } from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SearchField } from '@/components/fields/TextField';
@@ -49,6 +49,8 @@ interface OptionListProps<Value> extends Choices<Value> {
   onPick: (option: SelectOption<Value>) => void;
   onClose: () => void;
 }
+
+type Focusable = Pick<View, 'focus'> | null | undefined;
 
 const SEARCH_FROM = 9;
 const POPOVER = { width: 280, height: 380 };
@@ -101,6 +103,27 @@ export function OptionList<Value>({
   const wanted = onSearch ? '' : searchKey(typed);
   const shown = options.filter((option) => searchKey(option.label).includes(wanted));
 
+  const chosenIndex = shown.findIndex((option) => option.value === value);
+  const initialFocusRef = useRef<Focusable>(null);
+  const setInitialFocusTarget = (target: Focusable) => {
+    initialFocusRef.current = target;
+  };
+  // Only once it is shown has the modal saved the previous focus and taken over the focus trap.
+  const [isModalShown, setModalShown] = useState(false);
+  useEffect(() => {
+    if (isModalShown && isWide) initialFocusRef.current?.focus();
+  }, [isModalShown, isWide]);
+
+  const rows = shown.map((option, index) => (
+    <OptionRow
+      key={index}
+      ref={!searchable && index === Math.max(chosenIndex, 0) ? setInitialFocusTarget : undefined}
+      option={option}
+      chosen={index === chosenIndex}
+      onPick={onPick}
+    />
+  ));
+
   const header = (
     <Stack
       gap={space.small}
@@ -110,7 +133,7 @@ export function OptionList<Value>({
       {searchable && (
         <InSheetContext value={false}>
           <SearchField
-            autoFocus={isWide}
+            ref={setInitialFocusTarget}
             value={typed}
             onChange={(text) => {
               setTyped(text);
@@ -127,14 +150,12 @@ export function OptionList<Value>({
     <DropDownPicker
       open
       listMode="MODAL"
-      // The picker takes only plain values, so it is given each option's position.
-      items={shown.map(({ label }, position) => ({ label, value: position }))}
-      value={shown.findIndex((option) => option.value === value)}
+      // The picker takes only plain values, so it is given each option's index.
+      items={shown.map(({ label }, index) => ({ label, value: index, row: rows[index] }))}
+      value={chosenIndex}
       setOpen={onClose}
       setValue={onClose}
-      renderListItem={({ value: position, isSelected }) => (
-        <OptionRow option={shown[position]} chosen={isSelected} onPick={onPick} />
-      )}
+      renderListItem={PickerItem}
       ListEmptyComponent={() => (
         <Text tone="secondary" align="center" style={styles.empty}>
           {loading ? t('kit.loading') : nothing}
@@ -142,7 +163,7 @@ export function OptionList<Value>({
       )}
       containerStyle={styles.hiddenTrigger}
       props={{ style: styles.gone }}
-      modalProps={modalProps}
+      modalProps={{ ...modalProps, onShow: () => setModalShown(true) }}
       modalContentContainerStyle={{ backgroundColor: isWide ? colors.clear : colors.scrim }}
       // The picker's close button is stretched behind the list, so a tap outside closes it.
       searchContainerStyle={[StyleSheet.absoluteFill, styles.backdrop]}
@@ -164,17 +185,23 @@ export function OptionList<Value>({
   );
 }
 
+/** The picker renders `renderListItem` as a component, so an inline function would remount every row. */
+function PickerItem({ item }: { item: ItemType<number> & { row?: ReactNode } }) {
+  return <>{item.row}</>;
+}
+
 interface OptionRowProps<Value> {
-  option: SelectOption<Value> | undefined;
+  option: SelectOption<Value>;
   chosen: boolean;
+  ref?: Ref<View>;
   onPick: (option: SelectOption<Value>) => void;
 }
 
-function OptionRow<Value>({ option, chosen, onPick }: OptionRowProps<Value>) {
-  if (!option) return null;
+function OptionRow<Value>({ option, chosen, ref, onPick }: OptionRowProps<Value>) {
   const tone = option.disabled ? 'secondary' : 'ink';
   return (
     <Touchable
+      ref={ref}
       role="radio"
       aria-checked={chosen}
       disabled={option.disabled}

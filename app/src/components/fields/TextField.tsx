@@ -101,7 +101,7 @@ export function AmountField({ large, ...field }: AmountFieldProps) {
 
 type SearchFieldProps = Pick<
   InputBoxProps,
-  'value' | 'onChange' | 'placeholder' | 'autoFocus' | 'onSubmitEditing'
+  'value' | 'onChange' | 'placeholder' | 'autoFocus' | 'onSubmitEditing' | 'ref'
 > & { label?: string };
 
 export function SearchField({ label, placeholder, ...input }: SearchFieldProps) {
