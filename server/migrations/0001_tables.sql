@@ -547,6 +547,7 @@ ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_student_id_students_id_f
 ALTER TABLE "parents" ADD CONSTRAINT "parents_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "students" ADD CONSTRAINT "students_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "students" ADD CONSTRAINT "students_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "invitations_by_age" ON "invitations" USING btree ("institution_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invitations_by_role" ON "invitations" USING btree ("institution_id","role","created_at");--> statement-breakpoint
 CREATE INDEX "invitations_by_person" ON "invitations" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "invitations_by_membership" ON "invitations" USING btree ("membership_id");--> statement-breakpoint
@@ -558,12 +559,13 @@ CREATE INDEX "sign_ins_by_expiry" ON "sign_ins" USING btree ("expires_at");--> s
 CREATE INDEX "charge_events_by_charge" ON "charge_events" USING btree ("charge_id");--> statement-breakpoint
 CREATE INDEX "charge_events_by_part" ON "charge_events" USING btree ("part_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_charge_per_group_month" ON "charges" USING btree ("student_id","monthly_group_id","key") WHERE "charges"."monthly_group_id" is not null;--> statement-breakpoint
+CREATE INDEX "charges_by_lesson" ON "charges" USING btree ("plan_id",("origin" ->> 'lessonId'));--> statement-breakpoint
 CREATE INDEX "charges_by_student" ON "charges" USING btree ("student_id","due_date");--> statement-breakpoint
 CREATE INDEX "charges_by_due_date" ON "charges" USING btree ("institution_id","due_date","line_id","branch_id","amount_kurus","paid_kurus","voided_at");--> statement-breakpoint
 CREATE INDEX "charges_unpaid" ON "charges" USING btree ("institution_id","due_date","line_id","student_id","branch_id","amount_kurus","paid_kurus","voided_at") WHERE "charges"."voided_at" is null and "charges"."paid_kurus" < "charges"."amount_kurus";--> statement-breakpoint
 CREATE INDEX "charges_unpaid_by_student" ON "charges" USING btree ("student_id","due_date") WHERE "charges"."voided_at" is null and "charges"."paid_kurus" < "charges"."amount_kurus";--> statement-breakpoint
 CREATE INDEX "charges_void" ON "charges" USING btree ("institution_id","due_date","line_id") WHERE "charges"."voided_at" is not null;--> statement-breakpoint
-CREATE INDEX "place_plans_by_plan" ON "place_plans" USING btree ("plan_id","counted_at");--> statement-breakpoint
+CREATE INDEX "place_plans_by_plan" ON "place_plans" USING btree ("plan_id","counted_at","uncovered");--> statement-breakpoint
 CREATE INDEX "place_plans_unbilled" ON "place_plans" USING btree ("institution_id","free","counted_at") WHERE "place_plans"."counted_at" is not null and ("place_plans"."plan_id" is null or "place_plans"."uncovered");--> statement-breakpoint
 CREATE INDEX "plans_by_student" ON "plans" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "plans_by_next_month" ON "plans" USING btree ("institution_id","next_month_on");--> statement-breakpoint
@@ -584,7 +586,7 @@ CREATE INDEX "rooms_by_branch" ON "rooms" USING btree ("branch_id");--> statemen
 CREATE INDEX "teachers_by_name" ON "teachers" USING btree ("institution_id","name");--> statement-breakpoint
 CREATE INDEX "lessons_by_start" ON "lessons" USING btree ("institution_id","start","id","branch_id","teacher_id","status","duration_min");--> statement-breakpoint
 CREATE INDEX "lessons_by_teacher" ON "lessons" USING btree ("teacher_id","start");--> statement-breakpoint
-CREATE INDEX "lessons_still_scheduled" ON "lessons" USING btree ("institution_id","start") WHERE "lessons"."status" = 'scheduled';--> statement-breakpoint
+CREATE INDEX "lessons_still_scheduled" ON "lessons" USING btree ("institution_id","start","id","branch_id","duration_min") WHERE "lessons"."status" = 'scheduled';--> statement-breakpoint
 CREATE INDEX "lessons_still_scheduled_by_teacher" ON "lessons" USING btree ("teacher_id","start") WHERE "lessons"."status" = 'scheduled';--> statement-breakpoint
 CREATE INDEX "lessons_by_reason" ON "lessons" USING btree ("institution_id","cancel_reason") WHERE "lessons"."cancel_reason" <> '';--> statement-breakpoint
 CREATE INDEX "lessons_with_reason_by_student" ON "lessons" USING btree ("student_id") WHERE "lessons"."cancel_reason" <> '';--> statement-breakpoint
@@ -609,6 +611,7 @@ CREATE INDEX "notifications_by_payment" ON "notifications" USING btree ("payment
 CREATE INDEX "sms_charges_by_charge" ON "sms_charges" USING btree ("charge_id");--> statement-breakpoint
 CREATE INDEX "sms_by_age" ON "sms_messages" USING btree ("institution_id","position");--> statement-breakpoint
 CREATE INDEX "sms_by_status" ON "sms_messages" USING btree ("institution_id","status","position");--> statement-breakpoint
+CREATE INDEX "sms_by_kind" ON "sms_messages" USING btree ("institution_id","kind","position");--> statement-breakpoint
 CREATE INDEX "sms_by_parent" ON "sms_messages" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "sms_by_student" ON "sms_messages" USING gin ("student_ids");--> statement-breakpoint
 CREATE INDEX "sms_waiting" ON "sms_messages" USING btree ("institution_id","next_try_at") WHERE "sms_messages"."next_try_at" is not null;--> statement-breakpoint
@@ -617,7 +620,7 @@ CREATE INDEX "pay_back_sources_by_part" ON "pay_back_sources" USING btree ("part
 CREATE INDEX "pay_backs_by_day" ON "pay_backs" USING btree ("institution_id","paid_on");--> statement-breakpoint
 CREATE INDEX "pay_backs_by_student" ON "pay_backs" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "payment_parts_by_payment" ON "payment_parts" USING btree ("payment_id");--> statement-breakpoint
-CREATE INDEX "payment_parts_by_day" ON "payment_parts" USING btree ("institution_id","received_on","branch_id","amount_kurus","reversed");--> statement-breakpoint
+CREATE INDEX "payment_parts_by_day" ON "payment_parts" USING btree ("institution_id","received_on","branch_id","amount_kurus","reversed","payment_id");--> statement-breakpoint
 CREATE INDEX "payment_parts_by_student" ON "payment_parts" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "payment_parts_with_credit" ON "payment_parts" USING btree ("institution_id","student_id") WHERE "payment_parts"."credit_kurus" > 0;--> statement-breakpoint
 CREATE INDEX "payments_by_time" ON "payments" USING btree ("institution_id","received_at","id");--> statement-breakpoint

@@ -46,6 +46,8 @@ export function connect(databaseUrl: string): Database {
       '-c timezone=UTC',
       // Compiling a query takes longer than any of ours runs.
       '-c jit=off',
+      // The default assumes a spinning disk, and prefers scans over every institution's rows.
+      '-c random_page_cost=1.1',
       // A server that loses power must not keep an institution's lock.
       '-c idle_in_transaction_session_timeout=60s',
     ].join(' '),

@@ -3,9 +3,15 @@ import { refuse } from '../http/refuse';
 
 type ArrayType = 'uuid' | 'text' | 'date' | 'timestamptz' | 'int' | 'bigint' | 'boolean';
 
-/** A list as one parameter, so that the statement's text is the same for any length. */
-export const arrayOf = (type: ArrayType, values: readonly unknown[]): SQL =>
-  sql`${sql.param(values)}::${sql.raw(type)}[]`;
+/**
+ * A list as one parameter, so that the statement's text is the same for any length. The subquery
+ * hides the length from the planner, which would otherwise replan the statement on every call.
+ */
+export function arrayOf(type: ArrayType, values: readonly unknown[]): SQL {
+  const arrayType = sql.raw(`${type}[]`);
+  // Without the outer cast, `any(...)` would read the subquery as a set of rows.
+  return sql`(select ${sql.param(values)}::${arrayType})::${arrayType}`;
+}
 
 export const isAnyOf = (column: SQLWrapper, ids: readonly string[]): SQL =>
   sql`${column} = any(${arrayOf('uuid', ids)})`;

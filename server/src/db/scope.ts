@@ -1,8 +1,17 @@
 import type { Role } from '@kursiva/core/contract/endpoint';
-import { and, arrayOverlaps, eq, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  arrayOverlaps,
+  eq,
+  inArray,
+  sql,
+  type Column,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { isAnyOf } from './queries';
 import { teachers } from './tables/institution';
-import { lessons } from './tables/lessons';
+import { lessons, places } from './tables/lessons';
 import { students } from './tables/students';
 
 /** What one membership may reach. Every query on behalf of a member goes through it. */
@@ -32,6 +41,15 @@ export function inBranches(scope: Scope, table: BranchColumns, branchId?: string
   );
 }
 
+export const isFamilyScope = ({ role }: Scope): boolean => role === 'parent' || role === 'student';
+
+/**
+ * One parameter per student. The planner assumes that an array holds ten, and would then scan the
+ * institution's rows in list order rather than use the student's index.
+ */
+export const isOwnStudent = (scope: Scope, studentId: SQLWrapper): SQL =>
+  inArray(studentId, scope.studentIds);
+
 function byRole(scope: Scope, conditions: { teacher: SQL; family: SQL }): SQL | undefined {
   if (scope.role === 'owner' || scope.role === 'manager') return undefined;
   return scope.role === 'teacher' ? conditions.teacher : conditions.family;
@@ -47,7 +65,7 @@ export function visibleStudents(scope: Scope, branchId?: string): SQL | undefine
         union all
         select member.student_id from groups led join group_members member on member.group_id = led.id
         where led.teacher_id = ${scope.personId})`,
-      family: isAnyOf(students.id, scope.studentIds),
+      family: isOwnStudent(scope, students.id),
     }),
   );
 }
@@ -57,8 +75,20 @@ export function visibleLessons(scope: Scope, branchId?: string): SQL | undefined
     inBranches(scope, lessons, branchId),
     byRole(scope, {
       teacher: sql`${lessons.teacherId} = ${scope.personId}`,
-      family: sql`${lessons.id} in (select own.lesson_id from places own where ${isAnyOf(sql`own.student_id`, scope.studentIds)})`,
+      family: sql`${lessons.id} in (select own.lesson_id from places own where ${isOwnStudent(scope, sql`own.student_id`)})`,
     }),
+  );
+}
+
+/** Roster rows of visible lessons, without a join to `lessons`. A family sees only its own. */
+export function visiblePlaces(scope: Scope, branchId?: string): SQL | undefined {
+  const ownRows = byRole(scope, {
+    teacher: sql`${places.lessonTeacherId} = ${scope.personId}`,
+    family: isOwnStudent(scope, places.studentId),
+  });
+  return and(
+    ownRows ?? isAnyOf(places.lessonBranchId, scope.branchIds),
+    branchId ? eq(places.lessonBranchId, branchId) : undefined,
   );
 }
 
@@ -70,7 +100,7 @@ export function visibleMoney(
 ): SQL | undefined {
   return and(
     inBranches(scope, table, branchId),
-    byRole(scope, { teacher: sql`false`, family: isAnyOf(table.studentId, scope.studentIds) }),
+    byRole(scope, { teacher: sql`false`, family: isOwnStudent(scope, table.studentId) }),
   );
 }
 

@@ -78,7 +78,7 @@ export const placePlans = pgTable(
       columns: [table.lessonId, table.studentId],
       foreignColumns: [places.lessonId, places.studentId],
     }).onDelete('cascade'),
-    index('place_plans_by_plan').on(table.planId, table.countedAt),
+    index('place_plans_by_plan').on(table.planId, table.countedAt, table.uncovered),
     index('place_plans_unbilled')
       .on(table.institutionId, table.free, table.countedAt)
       .where(
@@ -123,6 +123,7 @@ export const charges = pgTable(
       uniqueIndex('one_charge_per_group_month')
         .on(table.studentId, table.monthlyGroupId, table.key)
         .where(sql`${table.monthlyGroupId} is not null`),
+      index('charges_by_lesson').on(table.planId, sql`(${table.origin} ->> 'lessonId')`),
       index('charges_by_student').on(table.studentId, table.dueDate),
       index('charges_by_due_date').on(
         table.institutionId,

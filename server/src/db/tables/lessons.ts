@@ -64,7 +64,7 @@ export const lessons = pgTable(
     ),
     index('lessons_by_teacher').on(table.teacherId, table.start),
     index('lessons_still_scheduled')
-      .on(table.institutionId, table.start)
+      .on(table.institutionId, table.start, table.id, table.branchId, table.durationMin)
       .where(sql`${table.status} = 'scheduled'`),
     index('lessons_still_scheduled_by_teacher')
       .on(table.teacherId, table.start)

@@ -65,6 +65,7 @@ export const smsMessages = pgTable(
   (table) => [
     index('sms_by_age').on(table.institutionId, table.position),
     index('sms_by_status').on(table.institutionId, table.status, table.position),
+    index('sms_by_kind').on(table.institutionId, table.kind, table.position),
     index('sms_by_parent').on(table.parentId),
     index('sms_by_student').using('gin', table.studentIds),
     index('sms_waiting')

@@ -70,6 +70,7 @@ export const paymentParts = pgTable(
       table.branchId,
       table.amountKurus,
       table.reversed,
+      table.paymentId,
     ),
     index('payment_parts_by_student').on(table.studentId),
     index('payment_parts_with_credit')

@@ -1,10 +1,9 @@
 import { firstDayOf, monthOf, plusMonths } from '@kursiva/core/rules/dates';
 import { chargesOwed, lessonsCovered } from '@kursiva/core/rules/pricing';
-import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import type { InstitutionContext } from '../../context';
 import { arrayOf, isAnyOf } from '../../db/queries';
 import { charges, placePlans, plans } from '../../db/tables/billing';
-import { lessons } from '../../db/tables/lessons';
 import { writeDifference } from './writeDifference';
 
 export type PlanRow = typeof plans.$inferSelect;
@@ -50,6 +49,14 @@ export async function billPlans(
     .where(isAnyOf(plans.id, idsOf(monthly)));
 }
 
+type CountedLessonRow = {
+  planId: string | null;
+  uncovered: boolean;
+  lessonId: string;
+  start: number;
+  durationMin: number;
+};
+
 async function loadCountedLessons(
   { db, zone }: InstitutionContext,
   billed: readonly PlanRow[],
@@ -57,24 +64,17 @@ async function loadCountedLessons(
 ) {
   const packageIds = idsOf(billed.filter((plan) => plan.type === 'package'));
   if (packageIds.length + changedLessonIds.length === 0) return [];
-  const rows = await db
-    .select({
-      planId: placePlans.planId,
-      uncovered: placePlans.uncovered,
-      lessonId: lessons.id,
-      start: lessons.start,
-      durationMin: lessons.durationMin,
-    })
-    .from(placePlans)
-    .innerJoin(lessons, eq(lessons.id, placePlans.lessonId))
-    .where(
-      and(
-        or(isAnyOf(placePlans.planId, packageIds), isAnyOf(placePlans.lessonId, changedLessonIds)),
-        isNotNull(placePlans.countedAt),
-      ),
-    )
-    .orderBy(lessons.start);
-  return rows.map((row) => ({ ...row, start: zone.momentOf(row.start) }));
+  const isChanged = isAnyOf(placePlans.lessonId, changedLessonIds);
+  // A package's history runs to hundreds of lessons, and only an hourly fee needs the duration.
+  const { rows } = await db.execute<CountedLessonRow>(sql`
+    select plan_id as "planId", uncovered, lesson_id as "lessonId",
+      date_part('epoch', counted_at) * 1000 as start,
+      case when ${isChanged} then (select duration_min from lessons where id = lesson_id) else 0 end
+        as "durationMin"
+    from place_plans
+    where (${isAnyOf(placePlans.planId, packageIds)} or ${isChanged}) and counted_at is not null
+    order by counted_at`);
+  return rows.map((row) => ({ ...row, start: zone.momentOf(new Date(row.start)) }));
 }
 
 /** Leaves out monthly fees: a month that has been charged stays owed. */
@@ -85,7 +85,14 @@ function loadIssued(
 ) {
   const lessonId = sql`${charges.origin} ->> 'lessonId'`;
   return db
-    .select()
+    .select({
+      id: charges.id,
+      planId: charges.planId,
+      key: charges.key,
+      origin: charges.origin,
+      dueDate: charges.dueDate,
+      voidCause: charges.voidCause,
+    })
     .from(charges)
     .where(
       and(

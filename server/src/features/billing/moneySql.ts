@@ -47,7 +47,8 @@ export const creditTotal = totalOf(paymentParts.creditKurus);
 
 /** The label of a charge's plan, or else the name of that plan's group. */
 export const planLabel = sql<string | null>`(
-  select coalesce(plan.label, (select name from groups where id = plan.group_id))
+  select coalesce(plan.label,
+    case when plan.group_id is not null then (select name from groups where id = plan.group_id) end)
   from plans plan where plan.id = charges.plan_id)`;
 
 /** Orders the lessons of one line; empty for other charges. */

@@ -6,7 +6,10 @@ import type { charges } from '../../db/tables/billing';
 import { recordEvent, reviveCharges, voidCharges } from './voidCharges';
 
 type Owed = OwedCharge & { planId: string };
-type Issued = typeof charges.$inferSelect;
+type Issued = Pick<
+  typeof charges.$inferSelect,
+  'id' | 'planId' | 'key' | 'origin' | 'dueDate' | 'voidCause'
+>;
 
 const nameOf = (charge: Owed | Issued) => `${charge.planId} ${charge.key}`;
 

@@ -2,16 +2,18 @@ import type { Parsed } from '@kursiva/core/contract';
 import type { Group } from '@kursiva/core/contract/groups';
 import { and, eq, gte, isNull, ne, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
-import { found } from '../../db/queries';
+import { found, isAnyOf } from '../../db/queries';
+import { plans } from '../../db/tables/billing';
 import { groups } from '../../db/tables/groups';
 import { lessons, makeupItems } from '../../db/tables/lessons';
 import { refuse } from '../../http/refuse';
+import { endPlansWhere } from '../billing/endPlans';
 import { findBookableTeacher } from '../lessons/bookable';
 import { moveLessons } from '../lessons/moveLessons';
 import { removeLessons } from '../lessons/removeLessons';
 import { idsOf, isScheduled, selectLessons } from '../lessons/storedLessons';
 import { loadGroup } from './loadGroups';
-import { leaveGroup } from './members';
+import { freeSeat } from './members';
 
 /** The group's own timetable. A make-up was arranged by itself, and stays as it was. */
 const lessonsToCome = (context: MemberContext, groupId: string) =>
@@ -71,7 +73,8 @@ export async function removeGroup(context: MemberContext, { id }: Parsed<'remove
   const toCome = await lessonsToCome(context, id);
   const removedIds = await removeLessons(context, idsOf(toCome));
   if (removedIds.length < toCome.length) refuse('lesson_has_marks');
-  for (const studentId of memberIds) await leaveGroup(context, { groupId: id, studentId });
+  for (const studentId of memberIds) await freeSeat(context, { groupId: id, studentId });
+  await endPlansWhere(context, and(eq(plans.groupId, id), isAnyOf(plans.studentId, memberIds)));
 
   const items = await context.db.$count(
     makeupItems,

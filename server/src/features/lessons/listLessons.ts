@@ -36,6 +36,7 @@ export async function listLessons(
   const [from, until] = [context.zone.startOf(input.from), context.zone.endOf(input.to)];
   // Filtering by another family's child would tell who shares a group.
   const student = input.studentId && (await findStudent(context, input.studentId));
+  const studentIds = student ? [student.id] : context.scope.studentIds;
   const items = await loadLessons(
     context,
     and(
@@ -45,9 +46,9 @@ export async function listLessons(
       input.branchId ? eq(lessons.branchId, input.branchId) : undefined,
       input.groupId ? eq(lessons.groupId, input.groupId) : undefined,
       input.room ? await inRoomNamed(context, input.room) : undefined,
-      student
-        ? sql`lessons.id in (select lesson_id from places
-            where student_id = ${student.id} and lesson_start >= ${from} and lesson_start < ${until})`
+      studentIds.length > 0
+        ? sql`lessons.id = any(array(select lesson_id from places
+            where student_id in ${studentIds} and lesson_start >= ${from} and lesson_start < ${until}))`
         : undefined,
     ),
   );

@@ -4,7 +4,7 @@ import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { MemberContext } from '../../context';
 import { found, isAnyOf } from '../../db/queries';
-import { visibleLessons } from '../../db/scope';
+import { isFamilyScope, isOwnStudent, visibleLessons } from '../../db/scope';
 import { lessons } from '../../db/tables/lessons';
 import { readCursor, toPage } from '../../http/paging';
 
@@ -28,7 +28,6 @@ export async function loadLessons(
   where: SQL | undefined,
   { order = [lessons.start, lessons.id], limit }: LoadOptions = {},
 ): Promise<Lesson[]> {
-  const isFamily = scope.role === 'parent' || scope.role === 'student';
   // Plain SQL: mapping a week's thousand rows through the query builder takes longer than reading them.
   const { rows } = await db.execute<LessonRow>(sql`
     select lessons.id, lessons.branch_id as "branchId", lessons.teacher_id as "teacherId",
@@ -40,7 +39,7 @@ export async function loadLessons(
       (select json_agg(json_build_array(place.student_id, student.name, place.mark, place.revision))
         from places place join students student on student.id = place.student_id
         where place.lesson_id = lessons.id
-          and ${isFamily ? isAnyOf(sql`place.student_id`, scope.studentIds) : sql`true`}) as roster
+          and ${isFamilyScope(scope) ? isOwnStudent(scope, sql`place.student_id`) : sql`true`}) as roster
     from lessons
     join teachers on teachers.id = lessons.teacher_id
     left join rooms on rooms.id = lessons.room_id

@@ -7,7 +7,7 @@ import { and, asc, desc, eq, gt, lt, not, sql, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { findStudent } from '../../db/lookups';
 import { found, isAnyOf } from '../../db/queries';
-import { visibleLessons, type Scope } from '../../db/scope';
+import { visiblePlaces } from '../../db/scope';
 import { lessons, places } from '../../db/tables/lessons';
 import { hasEnded } from './listLessons';
 import { lessonCursor, loadLessons, toLessonPage } from './loadLessons';
@@ -16,21 +16,7 @@ import { toAttendanceRecord } from './toAttendanceRecord';
 const RECENT_MARKS = 14;
 
 /** Spelled as the partial indexes on `places` are. */
-const hasCountedMark = sql`(${places.mark} is not null and ${places.lessonStatus} <> 'cancelled')`;
-
-/** Over `places`: a mark that counts, in a lesson that the caller may see. */
-export function isVisibleMark(scope: Scope, branchId?: string): SQL | undefined {
-  return and(
-    hasCountedMark,
-    scope.role === 'teacher'
-      ? sql`${places.lessonTeacherId} = ${scope.personId}`
-      : isAnyOf(places.lessonBranchId, scope.branchIds),
-    scope.role === 'parent' || scope.role === 'student'
-      ? isAnyOf(places.studentId, scope.studentIds)
-      : undefined,
-    branchId ? eq(places.lessonBranchId, branchId) : undefined,
-  );
-}
+export const hasCountedMark = sql`(${places.mark} is not null and ${places.lessonStatus} <> 'cancelled')`;
 
 /** Walks the student's own index, so that a page costs the same however long the history is. */
 async function pageOfLessons(
@@ -49,7 +35,7 @@ async function pageOfLessons(
     .where(
       and(
         eq(places.studentId, id),
-        visibleLessons(context.scope),
+        visiblePlaces(context.scope),
         where,
         last && sql`(${places.lessonStart}, ${places.lessonId}) ${beyond} ${last}`,
       ),
@@ -83,7 +69,7 @@ export async function summariseAttendance(
         marks: sql<Mark[]>`coalesce(json_agg(${places.mark} order by ${places.lessonStart}), '[]')`,
       })
       .from(places)
-      .where(and(eq(places.studentId, studentId), isVisibleMark(scope))),
+      .where(and(eq(places.studentId, studentId), hasCountedMark, visiblePlaces(scope))),
   );
   const counts = { present: 0, absent: 0, excused: 0 };
   for (const mark of marks) counts[mark] += 1;

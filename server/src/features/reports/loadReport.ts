@@ -8,13 +8,13 @@ import { monthsOf, type Period } from '@kursiva/core/rules/reportPeriod';
 import { and, between, desc, eq, gte, lt, type Column } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { countOf, found, totalOf } from '../../db/queries';
-import { visibleLessons, visibleMoney } from '../../db/scope';
+import { visibleLessons, visibleMoney, visiblePlaces } from '../../db/scope';
 import { charges } from '../../db/tables/billing';
 import { teachers } from '../../db/tables/institution';
 import { lessons, places } from '../../db/tables/lessons';
 import { takings } from '../../db/tables/payments';
 import { collectedTotal, dueTotal } from '../billing/moneySql';
-import { isVisibleMark } from '../lessons/studentHistory';
+import { hasCountedMark } from '../lessons/studentHistory';
 
 type Filter = Parsed<'getReport'>;
 
@@ -52,7 +52,8 @@ async function attendanceIn(context: MemberContext, filter: Filter) {
       .from(places)
       .where(
         and(
-          isVisibleMark(context.scope, filter.branchId),
+          visiblePlaces(context.scope, filter.branchId),
+          hasCountedMark,
           isInstantInPeriod(context, places.lessonStart, filter),
         ),
       ),

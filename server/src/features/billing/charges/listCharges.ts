@@ -1,11 +1,11 @@
 import type { Parsed } from '@kursiva/core/contract';
 import type { Charge, CollectionLine } from '@kursiva/core/contract/charges';
 import { id, moment, type Page } from '@kursiva/core/contract/fields';
+import { LIMITS } from '@kursiva/core/rules/limits';
 import { and, asc, desc, eq, gte, inArray, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { MemberContext } from '../../../context';
 import { studentNameMatches } from '../../../db/lookups';
-import { totalOf } from '../../../db/queries';
 import { visibleMoney } from '../../../db/scope';
 import { charges } from '../../../db/tables/billing';
 import { students } from '../../../db/tables/students';
@@ -15,6 +15,8 @@ import { hasStatus, isUnpaid, lessonStart } from '../moneySql';
 import { chargeFields } from './chargeRecord';
 
 type Filter = Parsed<'listCharges'>;
+
+const MAX_ROW_COUNT = sql.raw(String(LIMITS.largestPage + 1));
 
 function matches({ db, scope, today }: MemberContext, filter: Filter): SQL | undefined {
   const { studentId, planId, status, dueFrom, dueTo, q } = filter;
@@ -34,12 +36,15 @@ function matches({ db, scope, today }: MemberContext, filter: Filter): SQL | und
   );
 }
 
-function keyset(columns: SQLWrapper[], shape: z.ZodType<string[]>, { order, cursor }: Filter) {
-  const last = readCursor(cursor, shape);
-  const isBeyond = order === 'oldest' ? sql`>` : sql`<`;
+const toSortOrder = (columns: SQLWrapper[], { order }: Filter): SQL[] =>
+  columns.map((column) => (order === 'oldest' ? asc(column) : desc(column)));
+
+function keyset(columns: SQLWrapper[], shape: z.ZodType<string[]>, filter: Filter) {
+  const last = readCursor(filter.cursor, shape);
+  const isBeyond = filter.order === 'oldest' ? sql`>` : sql`<`;
   return {
     afterCursor: last && sql`${columns} ${isBeyond} ${last}`,
-    sorted: columns.map((column) => (order === 'oldest' ? asc(column) : desc(column))),
+    sorted: toSortOrder(columns, filter),
   };
 }
 
@@ -74,34 +79,27 @@ export async function listCollections(
   context: MemberContext,
   filter: Filter,
 ): Promise<Page<CollectionLine>> {
-  const { db } = context;
   const { afterCursor, sorted } = keyset([charges.dueDate, charges.lineId], lineKey, filter);
-  const line = db
-    .select({
-      // Unpaid lessons come first, so the first charge has the status of the whole line.
-      chargeIds: sql<
-        string[]
-      >`array_agg(${charges.id} order by ${isUnpaid} desc, ${lessonStart})`.as('charge_ids'),
-      amountKurus: totalOf(charges.amountKurus).as('line_amount'),
-      paidKurus: totalOf(charges.paidKurus).as('line_paid'),
-    })
-    .from(charges)
-    .where(and(matches(context, filter), afterCursor))
-    .groupBy(charges.dueDate, charges.lineId)
-    .orderBy(...sorted)
-    .limit(filter.limit + 1)
-    .as('line');
-  const rows = await db
+  // Unpaid lessons come first, so the first charge has the status of the whole line. The constant
+  // limit bounds the planner's estimate; with only a parameter it would replan on every call.
+  const lines = sql`(
+    select due_date, line_id,
+      array_agg(id order by ${isUnpaid} desc, ${lessonStart}) as charge_ids,
+      sum(amount_kurus) as amount_kurus, sum(paid_kurus) as paid_kurus
+    from charges where ${and(matches(context, filter), afterCursor)}
+    group by due_date, line_id order by ${sql.join(sorted, sql`, `)} limit ${MAX_ROW_COUNT}) line`;
+  const rows = await context.db
     .select({
       charge: chargeFields(context),
       lineId: charges.lineId,
-      chargeIds: line.chargeIds,
-      amountKurus: line.amountKurus,
-      paidKurus: line.paidKurus,
+      chargeIds: sql<string[]>`to_json(line.charge_ids)`,
+      amountKurus: sql`line.amount_kurus`.mapWith(Number),
+      paidKurus: sql`line.paid_kurus`.mapWith(Number),
     })
-    .from(line)
+    .from(lines)
     .innerJoin(charges, sql`${charges.id} = line.charge_ids[1]`)
-    .orderBy(...sorted);
+    .orderBy(...toSortOrder([sql`line.due_date`, sql`line.line_id`], filter))
+    .limit(filter.limit + 1);
   if (rows.length === 0) await checkAccount(context, filter.studentId);
 
   const page = toPage(rows, filter.limit, (row) => [row.charge.dueDate, row.lineId]);

@@ -5,7 +5,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { MemberContext } from '../../../context';
 import { isAnyOf } from '../../../db/queries';
-import { inBranches, type Scope } from '../../../db/scope';
+import { inBranches, isOwnStudent, type Scope } from '../../../db/scope';
 import { rooms } from '../../../db/tables/institution';
 import { lessons, makeupItems } from '../../../db/tables/lessons';
 import { students } from '../../../db/tables/students';
@@ -19,7 +19,7 @@ export function visibleItems(scope: Scope, branchId?: string): SQL | undefined {
     scope.role === 'teacher'
       ? sql`exists (select from lessons taught
           where taught.id = makeup_items.lesson_id and taught.teacher_id = ${scope.personId})`
-      : isAnyOf(makeupItems.studentId, scope.studentIds),
+      : isOwnStudent(scope, makeupItems.studentId),
   );
 }
 

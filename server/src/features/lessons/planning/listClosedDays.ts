@@ -5,19 +5,18 @@ import { and, isNull, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { MemberContext } from '../../../context';
 import { isAnyOf } from '../../../db/queries';
-import type { Scope } from '../../../db/scope';
+import { isFamilyScope, isOwnStudent, type Scope } from '../../../db/scope';
 import { closedDays } from '../../../db/tables/closedDays';
 import { readCursor, toPage } from '../../../http/paging';
 import { closedDayColumns, closedDaysMatching, loadClosedDays } from './loadClosedDays';
 
 /** Days closed everywhere, or at a branch where the caller works or their student learns. */
 export function visibleClosedDays(scope: Scope) {
-  const isFamily = scope.role === 'parent' || scope.role === 'student';
   return or(
     isNull(closedDays.branchId),
-    isFamily
+    isFamilyScope(scope)
       ? sql`${closedDays.branchId} in (
-          select branch_id from students where ${isAnyOf(sql`students.id`, scope.studentIds)})`
+          select branch_id from students where ${isOwnStudent(scope, sql`students.id`)})`
       : isAnyOf(closedDays.branchId, scope.branchIds),
   );
 }
