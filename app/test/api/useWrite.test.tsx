@@ -31,6 +31,41 @@ test('a double tap sends once and succeeds once', async () => {
   expect(requests).toHaveLength(1);
 });
 
+describe('a write whose caller unmounts before the answer', () => {
+  async function sendAndUnmount(response: object, options = {}) {
+    serve({ createStudent: () => response, getAccount: () => accountOf('owner') });
+    const { result, unmount } = renderHook(() => useWrite('createStudent', options));
+    // Toasts need a mounted overlay provider.
+    renderOnScreen(<></>);
+    let pendingAnswer: Promise<unknown>;
+    act(() => {
+      pendingAnswer = result.current.send(ADA);
+    });
+    unmount();
+    return act(() => pendingAnswer);
+  }
+
+  test('returns no answer, so that the caller closes nothing', async () => {
+    expect(await sendAndUnmount({ id: 'ada' })).toBeUndefined();
+  });
+
+  test('shows its success as a toast', async () => {
+    await sendAndUnmount({ id: 'ada' });
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+  });
+
+  test('shows its refusal as a toast instead of passing it to onRefused', async () => {
+    await sendAndUnmount(refusal('trial_ended'), { onRefused: jest.fn() });
+    expect(screen.getByText('Trial ended — contact us')).toBeOnTheScreen();
+  });
+
+  test('still runs onSuccess', async () => {
+    const onSuccess = jest.fn();
+    await sendAndUnmount({ id: 'ada' }, { onSuccess });
+    expect(onSuccess).toHaveBeenCalledTimes(1);
+  });
+});
+
 test('an ended trial disables writes to the institution, and offline all but signing in', async () => {
   const account = accountOf('owner');
   for (const { institution } of account.memberships) institution.status = 'expired';

@@ -33,7 +33,10 @@ export function StudentLeavingScreen({ route, navigation }: ScreenProps<'Student
     all: true,
     persist: false,
   }).data?.items.length;
-  const { send, ...state } = useWrite(erase ? 'deleteStudent' : 'letStudentLeave');
+  const { send, ...state } = useWrite(erase ? 'deleteStudent' : 'letStudentLeave', {
+    // Any answer saved on this device may hold the erased name.
+    onSuccess: erase ? () => forgetReadsWhere(() => true) : undefined,
+  });
   const [instalmentsNotDue, setInstalmentsNotDue] = useState<'keep' | 'void'>('keep');
 
   const getOwedKurus = ({ arrearsKurus, instalmentsNotDueKurus }: LeavingSummary) =>
@@ -55,8 +58,6 @@ export function StudentLeavingScreen({ route, navigation }: ScreenProps<'Student
     if (!(await send({ id, instalmentsNotDue }))) return;
     toast(t(`${texts}.done`));
     if (!erase) return navigation.goBack();
-    // Any answer saved on this device may hold the erased name.
-    forgetReadsWhere(() => true);
     navigation.navigate('Students');
   }
 
