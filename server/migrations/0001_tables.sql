@@ -547,7 +547,6 @@ ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_student_id_students_id_f
 ALTER TABLE "parents" ADD CONSTRAINT "parents_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "students" ADD CONSTRAINT "students_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "students" ADD CONSTRAINT "students_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "invitations_by_age" ON "invitations" USING btree ("institution_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invitations_by_role" ON "invitations" USING btree ("institution_id","role","created_at");--> statement-breakpoint
 CREATE INDEX "invitations_by_person" ON "invitations" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "invitations_by_membership" ON "invitations" USING btree ("membership_id");--> statement-breakpoint

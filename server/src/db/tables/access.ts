@@ -83,7 +83,6 @@ export const invitations = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    index('invitations_by_age').on(table.institutionId, table.createdAt, table.id),
     index('invitations_by_role').on(table.institutionId, table.role, table.createdAt),
     index('invitations_by_person').on(table.personId),
     index('invitations_by_membership').on(table.membershipId),

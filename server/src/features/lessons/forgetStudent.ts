@@ -1,5 +1,5 @@
 import { searchKey } from '@kursiva/core/rules/searchKey';
-import { sql } from 'drizzle-orm';
+import { or, sql } from 'drizzle-orm';
 import type { InstitutionContext } from '../../context';
 import { arrayOf } from '../../db/queries';
 
@@ -31,11 +31,13 @@ export async function forgetStudent(
     );
     const withPart = rows.map(({ text }) => text).filter((text) => wordsUsed(text) > 0);
     const withWhole = withPart.filter((text) => wordsUsed(text) === nameWords.length);
-    await db.execute(sql`
-      update ${table} set ${reason} = ${erased}
-      where ${given} and (student_id = ${student.id}
-        or ${reason} = any(${arrayOf('text', withWhole)})
-        or ${reason} = any(${arrayOf('text', withPart)})
-          and ${lessonId} in (select own.lesson_id from places own where own.student_id = ${student.id}))`);
+    const namesStudent = sql`(${reason} = any(${arrayOf('text', withWhole)})
+      or ${reason} = any(${arrayOf('text', withPart)})
+        and ${lessonId} in (select own.lesson_id from places own where own.student_id = ${student.id}))`;
+    const isErased = or(
+      sql`student_id = ${student.id}`,
+      withPart.length > 0 ? namesStudent : undefined,
+    );
+    await db.execute(sql`update ${table} set ${reason} = ${erased} where ${given} and ${isErased}`);
   }
 }

@@ -36,13 +36,12 @@ function selectStudents({ db, scope, today }: MemberContext) {
 
 type StudentRow = Awaited<ReturnType<typeof selectStudents>>[number];
 
-function present(
-  { scope, zone }: MemberContext,
-  { consentAt, overdueKurus, ...student }: StudentRow,
-): Student {
-  if (scope.role === 'teacher') return student;
-  if (!isStaff(scope.role)) return { ...student, overdueKurus };
-  return { ...student, overdueKurus, kvkkConsentAt: consentAt && zone.momentOf(consentAt) };
+function present({ scope, zone }: MemberContext, row: StudentRow): Student {
+  const { id, institutionId, branchId, branchName, name, birthDate, active } = row;
+  const student: Student = { id, institutionId, branchId, branchName, name, birthDate, active };
+  if (scope.role !== 'teacher') student.overdueKurus = row.overdueKurus;
+  if (isStaff(scope.role)) student.kvkkConsentAt = row.consentAt && zone.momentOf(row.consentAt);
+  return student;
 }
 
 export async function loadStudent(

@@ -103,6 +103,12 @@ export async function listCollections(
   if (rows.length === 0) await checkAccount(context, filter.studentId);
 
   const page = toPage(rows, filter.limit, (row) => [row.charge.dueDate, row.lineId]);
-  const items = page.items.map(({ lineId, ...row }) => ({ ...row, status: row.charge.status }));
+  const items = page.items.map(({ charge, chargeIds, amountKurus, paidKurus }) => ({
+    charge,
+    chargeIds,
+    amountKurus,
+    paidKurus,
+    status: charge.status,
+  }));
   return { ...page, items };
 }
