@@ -1,10 +1,11 @@
+import type { Account } from '@kursiva/core/contract/access';
 import { AppState } from 'react-native';
 import { removeLeftoverCopies } from '@/platform/temporaryCopies';
 import { forgetSharedFile } from '@/platform/shareFile';
 import { tickClock, useClock } from '@/store/clock';
 import { useConnection } from '@/store/connection';
 import { prefer, usePreferences } from '@/store/preferences';
-import { forgetReadsWhere, markReadsStale, restoreReadCache } from '@/store/readCache';
+import { forgetReadsWhere, markReadsStale, readerOf, restoreReadCache } from '@/store/readCache';
 import { membershipOf, restoreSession, useSession } from '@/store/session';
 import { call, refreshAccount } from './client';
 import { mayKeep } from './reads';
@@ -12,6 +13,17 @@ import { mayKeep } from './reads';
 export const HEARTBEAT_MS = 3_000;
 
 const forgetLostMemberships = () => forgetReadsWhere((key) => !mayKeep(key));
+
+/** Clears the cache of each membership that lost a branch, since it holds that branch's records. */
+function forgetLostBranches(account: Account, previousAccount: Account): void {
+  for (const { id, branchIds } of account.memberships) {
+    const previous = previousAccount.memberships.find((membership) => membership.id === id);
+    if (previous?.branchIds.some((branchId) => !branchIds.includes(branchId))) {
+      forgetReadsWhere((key) => readerOf(key) === id);
+      markReadsStale();
+    }
+  }
+}
 
 /** Loads what the device remembers. A part that cannot be read starts empty. */
 export async function restoreStores(): Promise<void> {
@@ -30,6 +42,7 @@ export async function restoreStores(): Promise<void> {
 export function keepInStep(): () => void {
   const stopFollowingSession = useSession.subscribe((session, before) => {
     forgetLostMemberships();
+    if (session.account && before.account) forgetLostBranches(session.account, before.account);
     if (before.token && !session.token) forgetSharedFile();
     if (membershipOf(session)?.id !== membershipOf(before)?.id) prefer({ branchId: null });
     const language = session.account?.user.language;

@@ -1,6 +1,8 @@
 import type { Input } from '@kursiva/core/contract';
 import { isStaff } from '@kursiva/core/contract/endpoint';
 import type { Branch, Teacher } from '@kursiva/core/contract/institution';
+import { useEffect } from 'react';
+import { refreshAccount } from '@/api/client';
 import { usePagedRead } from '@/api/usePagedRead';
 import { skip } from '@/api/useRead';
 import { usePreferences } from '@/store/preferences';
@@ -8,9 +10,20 @@ import { useMembership } from '@/store/session';
 
 /** Every branch of a staff member or a teacher. Undefined until they have loaded. */
 export function useBranches(): Branch[] | undefined {
-  const { role } = useMembership();
+  const { role, branchIds } = useMembership();
   const input = isStaff(role) || role === 'teacher' ? {} : skip;
-  return usePagedRead('listBranches', input, { all: true }).data?.items;
+  const branches = usePagedRead('listBranches', input, { all: true }).data?.items;
+
+  // The owner can reassign a manager's branches while the manager's app is open.
+  const isMembershipStale =
+    role === 'manager' &&
+    branches !== undefined &&
+    (branches.length !== branchIds.length || branches.some(({ id }) => !branchIds.includes(id)));
+  useEffect(() => {
+    if (isMembershipStale) void refreshAccount();
+  }, [isMembershipStale]);
+
+  return branches;
 }
 
 /** Every teacher that staff may see. Undefined until they have loaded. */
