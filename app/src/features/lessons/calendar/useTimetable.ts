@@ -1,9 +1,12 @@
 import { isStaff } from '@kursiva/core/contract/endpoint';
-import { plusDays, type LocalDate } from '@kursiva/core/rules/dates';
+import type { Lesson } from '@kursiva/core/contract/lessonRecords';
+import { mondayOf, plusDays, type LocalDate } from '@kursiva/core/rules/dates';
 import { usePagedRead } from '@/api/usePagedRead';
-import { useRead, type Read } from '@/api/useRead';
+import { skip, useRead, type Read } from '@/api/useRead';
 import { useBranches, useBranchId, useTeachers } from '@/features/institution/useBranches';
 import type { Routes } from '@/navigation/routes';
+import { useNow } from '@/store/clock';
+import { useOffline } from '@/store/connection';
 import { useMembership } from '@/store/session';
 import type { Timetable } from './timetable';
 
@@ -38,6 +41,14 @@ export function useFilters({ teacherId, room, roomBranchId }: CalendarView) {
 
 export type Filters = ReturnType<typeof useFilters>;
 
+/** Offline, a teacher's current week is in the cached home, even if the calendar was never opened. */
+function useOfflineWeek(monday: LocalDate): Lesson[] | undefined {
+  const { role } = useMembership();
+  const { today } = useNow();
+  const isAvailable = useOffline() && role === 'teacher' && monday === mondayOf(today);
+  return useRead('getTeacherHome', isAvailable ? {} : skip).data?.lessons;
+}
+
 /** One request holds the whole week, so another day, teacher or room shows at once, also offline. */
 export function useTimetable(monday: LocalDate, filters: Filters): Read<Timetable> {
   const { branchId, branches, teachers, teacher, room, roomBranch } = filters;
@@ -49,8 +60,9 @@ export function useTimetable(monday: LocalDate, filters: Filters): Read<Timetabl
     { from: monday, to: sunday, branchId },
     { all: true },
   ).data?.items;
+  const offlineWeek = useOfflineWeek(monday);
 
-  const lessons = read.data?.items.filter(
+  const lessons = (read.data?.items ?? offlineWeek)?.filter(
     (lesson) =>
       (!teacher || lesson.teacherId === teacher.id) &&
       (!roomBranch || (lesson.branchId === roomBranch.id && lesson.room === room)),
