@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Read } from '@/api/useRead';
 import { Screen, Skeleton, useIsWide } from '@/components';
 import { Loaded } from '@/components/data';
+import { useDisplayName } from '@/features/access/account/useDisplayName';
 import { NotificationBell } from '@/features/messages/NotificationBell';
-import { useAccount, useMembership } from '@/store/session';
 import { givenName } from './givenName';
 import { useStaysCurrent } from './useStaysCurrent';
 
@@ -27,9 +27,7 @@ export function HomeScreen<Home extends { unreadCount: number }>({
   children,
 }: HomeScreenProps<Home>) {
   const { t } = useTranslation();
-  const { user } = useAccount();
-  const { personName } = useMembership();
-  const name = user.name ?? personName;
+  const name = useDisplayName();
   useStaysCurrent();
   return (
     <Screen

@@ -34,6 +34,7 @@ export const en = {
     yourClearing: 'You cleared the mark',
     outdated: 'This mark was changed elsewhere meanwhile, and that change was kept.',
     dismiss: 'Got it',
+    signInToSend: 'Your sign-in has expired. Sign in again with the same e-mail or number.',
     lostBySigningOut_one:
       '{{count}} attendance mark has not been sent yet. If you sign out now, it is lost.',
     lostBySigningOut_other:
@@ -141,6 +142,7 @@ export const tr: typeof en = {
     yourClearing: 'İşareti kaldırmıştınız',
     outdated: 'Bu yoklama arada başka bir yerden değiştirilmiş; o değişiklik korundu.',
     dismiss: 'Anladım',
+    signInToSend: 'Oturumunuzun süresi doldu. Aynı e-posta veya numarayla yeniden giriş yapın.',
     lostBySigningOut_one: '{{count}} yoklama henüz gönderilmedi. Şimdi çıkış yaparsanız kaybolur.',
     lostBySigningOut_other:
       '{{count}} yoklama henüz gönderilmedi. Şimdi çıkış yaparsanız kaybolur.',

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components';
 import { FormSheet, FormText, useEndpointForm } from '@/components/form';
-import { setAccount, useAccount } from '@/store/session';
+import { setAccount } from '@/store/session';
+import { useDisplayName } from './useDisplayName';
 
 export function NameSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { user } = useAccount();
+  const name = useDisplayName() ?? '';
   const form = useEndpointForm('updateAccount', {
-    values: { name: user.name ?? '' },
+    values: { name },
     onSaved(account) {
       setAccount(account);
       toast(t('common.saved'));

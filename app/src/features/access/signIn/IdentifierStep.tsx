@@ -1,7 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { Notice } from '@/components';
 import { FormText, SubmitButton, useEndpointForm } from '@/components/form';
+import { countMarks, useMarkQueue } from '@/features/lessons/attendance/markQueue';
 import { useLanguage } from '@/i18n';
 import { FormInviteCode } from '../invitations/FormInviteCode';
 import { SignInLayout } from './SignInLayout';
@@ -22,9 +24,18 @@ export function IdentifierStep({ values, onSent }: IdentifierStepProps) {
     onSaved: ({ sentTo }, typed) => onSent(sentTo, typed),
   });
   const identifier = useWatch({ control: form.control, name: 'identifier' });
+  // Signing out discards the user's queue, so these marks are left from an expired sign-in.
+  const unsentMarkCount = useMarkQueue(({ waiting }) => countMarks(waiting));
 
   return (
     <SignInLayout title={t('access.signInTitle')} subtitle={t('access.signInHint')}>
+      {unsentMarkCount > 0 && (
+        <Notice
+          icon="cloud-upload-outline"
+          title={t('lessons.queue.waiting', { count: unsentMarkCount })}
+          text={t('lessons.queue.signInToSend')}
+        />
+      )}
       <FormText
         form={form}
         name="identifier"
