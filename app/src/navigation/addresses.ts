@@ -48,7 +48,7 @@ export const ADDRESSES: Record<RouteName, Address> = {
   },
 
   LessonDetail: { path: 'lessons/:lessonId', visitors: ROLES },
-  MakeupPool: { path: 'makeups', visitors: ROLES },
+  MakeupPool: { path: 'makeups', visitors: ROLES, parse: { proposedOnly: flag } },
   UnmarkedLessons: { path: 'lessons/unmarked', visitors: STAFF_AND_TEACHER },
 
   Groups: { path: 'groups', visitors: STAFF },

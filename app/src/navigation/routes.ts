@@ -56,7 +56,7 @@ export type Routes = {
     | undefined;
 
   LessonDetail: { lessonId: string };
-  MakeupPool: { studentId?: string } | undefined;
+  MakeupPool: { studentId?: string; lessonId?: string; proposedOnly?: boolean } | undefined;
   UnmarkedLessons: undefined;
 
   Groups: undefined;

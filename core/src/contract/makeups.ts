@@ -3,6 +3,7 @@ import { defineEndpoints, defineRefusals, ROLES, STAFF, STAFF_AND_TEACHER } from
 import {
   clearable,
   count,
+  flag,
   id,
   ids,
   localDateTime,
@@ -48,6 +49,8 @@ export const makeupEndpoints = defineEndpoints({
     input: z.object({
       status: status.default('open'),
       q: searchText.optional(),
+      /** True limits the pool to items with a proposal that awaits approval. */
+      proposedOnly: flag.optional(),
       ...filters,
       ...pageFields,
     }),

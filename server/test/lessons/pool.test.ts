@@ -90,6 +90,13 @@ describe('a teacher’s proposal', () => {
     ]);
   });
 
+  test('is the only entry of the pool filtered by proposedOnly', async () => {
+    const { owner, lose, itemIds } = await arrange();
+    await lose({});
+    const pool = await owner.call('listMakeupPool', { proposedOnly: true });
+    expect(pool.items.map(({ id }) => id)).toEqual(itemIds);
+  });
+
   test('holds no slot', async () => {
     const { owner, teacher, book, itemIds, ada } = await arrange();
     await book({ studentId: ada.id, start });

@@ -10,7 +10,8 @@ export function useOpenSubject(): (notification: Notification) => void {
 
   return ({ kind, count, studentId, lessonId, start, chargeId, paymentId }) => {
     const student = { studentId: studentId ?? undefined };
-    if (kind === 'makeup_proposed' || kind === 'makeup_declined') navigation.navigate('MakeupPool');
+    if (kind === 'makeup_proposed' || kind === 'makeup_declined')
+      navigation.navigate('MakeupPool', { lessonId: lessonId ?? undefined });
     else if (paymentId) navigation.navigate('PaymentDetail', { paymentId });
     else if (chargeId && count === 1) navigation.navigate('ChargeDetail', { chargeId });
     else if (chargeId) navigation.navigate('FamilyPayments', student);

@@ -9,7 +9,7 @@ import { Chip, Row, Screen, SearchField, Text, type EmptyStateProps } from '@/co
 import { PagedList } from '@/components/data';
 import { BranchFilter } from '@/features/institution/BranchFilter';
 import { useBranchId, useTeachers } from '@/features/institution/useBranches';
-import type { ScreenProps } from '@/navigation/routes';
+import type { Routes, ScreenProps } from '@/navigation/routes';
 import { useShowsBack } from '@/navigation/useShowsBack';
 import { useOffline } from '@/store/connection';
 import { useMembership } from '@/store/session';
@@ -24,6 +24,17 @@ export function MakeupPoolScreen(props: ScreenProps<'MakeupPool'>) {
   return isStaff(role) || role === 'teacher' ? <Pool {...props} /> : <FamilyMakeups {...props} />;
 }
 
+/** Names the filter in the route's params. Undefined if there is none. */
+function useFilterLabel(params: NonNullable<Routes['MakeupPool']>): string | undefined {
+  const { studentId, lessonId, proposedOnly } = params;
+  const { t } = useTranslation();
+  const student = useRead('getStudent', studentId ? { id: studentId } : skip).data;
+  const lesson = useRead('getLesson', lessonId ? { id: lessonId } : skip).data;
+  if (studentId) return student?.name ?? t('common.student');
+  if (lessonId) return lesson?.title || t('makeups.lostLesson');
+  return proposedOnly ? t('makeups.proposal.waiting') : undefined;
+}
+
 function Pool({ route, navigation }: ScreenProps<'MakeupPool'>) {
   const { t } = useTranslation();
   const manages = isStaff(useMembership().role);
@@ -31,16 +42,18 @@ function Pool({ route, navigation }: ScreenProps<'MakeupPool'>) {
   const offline = useOffline();
   const branchId = useBranchId();
   const activeTeachers = useTeachers({ active: true });
-  const studentId = route.params?.studentId;
-  const student = useRead('getStudent', studentId ? { id: studentId } : skip).data;
+  const { studentId, lessonId, proposedOnly } = route.params ?? {};
+  const filterLabel = useFilterLabel({ studentId, lessonId, proposedOnly });
   const [status, setStatus] = useState<MakeupStatus>('open');
   const [search, setSearch] = useState('');
   const [opened, setOpened] = useState<PoolEntry>();
   const [proposing, setProposing] = useState<PoolEntry>();
-  const q = (!studentId && search.trim()) || undefined;
+  const q = (!filterLabel && search.trim()) || undefined;
+  // A linked student or lesson may belong to a branch other than the filtered one.
+  const ignoresBranch = Boolean(studentId ?? lessonId);
   const pool = usePagedRead(
     'listMakeupPool',
-    studentId ? { status, studentId } : { status, q, branchId },
+    ignoresBranch ? { status, studentId, lessonId } : { status, q, branchId, proposedOnly },
     { debounceMs: q ? 200 : 0, keepPrevious: true },
   );
   const counts = pool.data?.counts;
@@ -49,7 +62,7 @@ function Pool({ route, navigation }: ScreenProps<'MakeupPool'>) {
     ? { icon: 'search', text: t('makeups.noMatch') }
     : {
         icon: 'repeat',
-        text: t(`makeups.empty.${status}`),
+        text: t(`makeups.empty.${proposedOnly ? 'proposed' : status}`),
         detail: status === 'open' ? t('makeups.emptyDetail') : undefined,
       };
 
@@ -60,7 +73,7 @@ function Pool({ route, navigation }: ScreenProps<'MakeupPool'>) {
       back={showsBack}
       title={t(manages ? 'makeups.title' : 'makeups.ownTitle')}
       subtitle={counts ? t('makeups.waiting', { count: counts.open }) : ' '}
-      filter={manages && !studentId && <BranchFilter />}
+      filter={manages && !ignoresBranch && <BranchFilter />}
     >
       <PagedList
         read={pool}
@@ -76,20 +89,20 @@ function Pool({ route, navigation }: ScreenProps<'MakeupPool'>) {
         )}
         header={
           <>
-            {studentId ? (
+            {filterLabel ? (
               <Row>
                 <Chip
                   tone="accent"
                   iconAfter="close"
-                  label={student?.name ?? t('common.student')}
-                  accessibilityHint={t('makeups.showEveryone')}
-                  onPress={() => navigation.setParams({ studentId: undefined })}
+                  label={filterLabel}
+                  accessibilityHint={t('makeups.showAll')}
+                  onPress={() => navigation.replaceParams({})}
                 />
               </Row>
             ) : (
               <SearchField value={search} onChange={setSearch} placeholder={t('makeups.search')} />
             )}
-            <StatusChips value={status} onChange={setStatus} counts={counts} />
+            {!proposedOnly && <StatusChips value={status} onChange={setStatus} counts={counts} />}
             {status === 'open' && offline && (
               <Text variant="small" tone="secondary">
                 {t('makeups.needsConnection')}

@@ -25,7 +25,7 @@ export function WaitingWork({ dashboard: { unmarkedCount, pool } }: { dashboard:
           tone="warning"
           icon="repeat"
           title={t('homes.dashboard.proposals', { count: pool.proposals })}
-          onPress={() => navigation.navigate('MakeupPool')}
+          onPress={() => navigation.navigate('MakeupPool', { proposedOnly: true })}
         />
       )}
     </Columns>

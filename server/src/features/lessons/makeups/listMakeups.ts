@@ -3,7 +3,7 @@ import { id, moment, type Page } from '@kursiva/core/contract/fields';
 import type { MakeupItem } from '@kursiva/core/contract/lessonRecords';
 import type { PoolEntry } from '@kursiva/core/contract/makeups';
 import { groupBy } from '@kursiva/core/rules/groupBy';
-import { and, asc, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { MemberContext } from '../../../context';
 import { studentNameMatches } from '../../../db/lookups';
@@ -15,7 +15,7 @@ import { firstFreeSlots } from '../planning/firstFreeSlots';
 import { idsOf, selectLessonsById } from '../storedLessons';
 import { loadItems, loadItemsById, visibleItems } from './loadItems';
 
-type Listing = Parsed<'listMakeups'> & { q?: string };
+type Listing = Parsed<'listMakeups'> & Pick<Parsed<'listMakeupPool'>, 'q' | 'proposedOnly'>;
 
 function matching({ scope }: MemberContext, listing: Listing): SQL | undefined {
   const nameMatches = studentNameMatches(listing.q);
@@ -24,6 +24,7 @@ function matching({ scope }: MemberContext, listing: Listing): SQL | undefined {
     listing.status ? eq(makeupItems.status, listing.status) : undefined,
     listing.studentId ? eq(makeupItems.studentId, listing.studentId) : undefined,
     listing.lessonId ? eq(makeupItems.lessonId, listing.lessonId) : undefined,
+    listing.proposedOnly ? isNotNull(makeupItems.proposedStart) : undefined,
     nameMatches &&
       sql`exists (select from students where students.id = makeup_items.student_id and ${nameMatches})`,
   );
