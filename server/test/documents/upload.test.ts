@@ -73,6 +73,12 @@ test.each([
   expect(headers.get('content-disposition')).toContain(fileName);
 });
 
+test('a PDF with blank lines before its header is accepted', async () => {
+  const content = Buffer.concat([Buffer.from('\r\n\r\n'), pdfOf('rapor')]);
+  const document = await owner.call('uploadDocument', contract, asFile(content));
+  expect(document.type).toBe('application/pdf');
+});
+
 test('a given name replaces the file’s, and a very long file name is shortened', async () => {
   const file = asFile(pdfOf('a'), `${'ş'.repeat(200)}.pdf`);
   expect(

@@ -13,9 +13,15 @@ import { requireConsent } from './consent';
 import { getDocument } from './findDocuments';
 import { currentKey, keyIdOf, writeParts } from './sealedParts';
 
+/** PDF readers accept whitespace before the header, and some report generators write it. */
+const PDF_HEADER = /^[ \t\r\n]*%PDF-/;
+const PDF_HEADER_SEARCH_BYTES = 1024;
+
 /** The bytes decide. A file's name and its declared type are only what the sender says. */
 async function typeOf(content: Buffer): Promise<StudentDocument['type']> {
   if (content.length === 0) refuse('file_empty', { field: 'file' });
+  if (PDF_HEADER.test(content.toString('latin1', 0, PDF_HEADER_SEARCH_BYTES)))
+    return 'application/pdf';
   // The reader throws at some damaged archives, which are no documents either.
   const detected = await fileTypeFromBuffer(content).catch(() => undefined);
   const type = DOCUMENT_TYPES.find((allowed) => allowed === detected?.mime);
