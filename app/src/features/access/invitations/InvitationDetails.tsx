@@ -5,6 +5,7 @@ import { Button, Card, Columns, confirm, KeyValue, toast } from '@/components';
 import { useFormat } from '@/i18n/useFormat';
 import { InvitationTag } from './InvitationTag';
 import { InviteCodeCard } from './InviteCodeCard';
+import { InviteSmsNotice } from './InviteSmsNotice';
 import { ResendButton } from './ResendButton';
 
 interface InvitationDetailsProps {
@@ -36,7 +37,12 @@ export function InvitationDetails({ invitation, onResent, onRevoked }: Invitatio
 
   return (
     <>
-      {code && link ? <InviteCodeCard code={code} link={link} expiresAt={expiresAt} /> : null}
+      {code && link ? (
+        <>
+          <InviteCodeCard code={code} link={link} expiresAt={expiresAt} />
+          <InviteSmsNotice phone={targetPhone} />
+        </>
+      ) : null}
       <Card>
         <KeyValue label={t('access.invitation.state')} value={<InvitationTag status={status} />} />
         <KeyValue label={t('common.phone')} value={format.phone(targetPhone)} />

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Columns, Notice, SummaryCard, toast } from '@/components';
+import { Button, Columns, SummaryCard, toast } from '@/components';
 import { useFormat } from '@/i18n/useFormat';
 import { canShareText, copyText, shareText } from '@/platform/share';
-import { useAccount, useMembership } from '@/store/session';
+import { useMembership } from '@/store/session';
 
 interface InviteCodeCardProps {
   code: string;
@@ -13,7 +13,6 @@ interface InviteCodeCardProps {
 export function InviteCodeCard({ code, link, expiresAt }: InviteCodeCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { service } = useAccount();
   const { institution } = useMembership();
   const message = t('access.invitation.message', {
     lng: institution.language,
@@ -28,30 +27,27 @@ export function InviteCodeCard({ code, link, expiresAt }: InviteCodeCardProps) {
   }
 
   return (
-    <>
-      <SummaryCard
-        label={t('access.inviteCode')}
-        value={code}
-        note={t('access.invitation.validUntil', { date: format.dateTime(expiresAt) })}
-      >
-        <Columns least={110}>
-          <Button
-            small
-            variant="secondary"
-            icon="copy-outline"
-            label={t('access.invitation.copy')}
-            onPress={() => copy(code)}
-          />
-          <Button
-            small
-            variant="accent"
-            icon={canShareText ? 'share-outline' : 'link-outline'}
-            label={t(canShareText ? 'access.invitation.share' : 'access.invitation.copyLink')}
-            onPress={() => (canShareText ? shareText(message) : copy(link))}
-          />
-        </Columns>
-      </SummaryCard>
-      {!service.smsAvailable && <Notice tone="warning" text={t('access.invitation.noSms')} />}
-    </>
+    <SummaryCard
+      label={t('access.inviteCode')}
+      value={code}
+      note={t('access.invitation.validUntil', { date: format.dateTime(expiresAt) })}
+    >
+      <Columns least={110}>
+        <Button
+          small
+          variant="secondary"
+          icon="copy-outline"
+          label={t('access.invitation.copy')}
+          onPress={() => copy(code)}
+        />
+        <Button
+          small
+          variant="accent"
+          icon={canShareText ? 'share-outline' : 'link-outline'}
+          label={t(canShareText ? 'access.invitation.share' : 'access.invitation.copyLink')}
+          onPress={() => (canShareText ? shareText(message) : copy(link))}
+        />
+      </Columns>
+    </SummaryCard>
   );
 }
