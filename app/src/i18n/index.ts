@@ -1,7 +1,8 @@
 import { LANGUAGES, type Language } from '@kursiva/core/rules/language';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { initReactI18next } from 'react-i18next';
 import { en, tr } from './catalogues';
 
 declare module 'i18next' {
@@ -26,7 +27,13 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
 
+function subscribeToLanguage(onChange: () => void) {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
+const getLanguage = () => asLanguage(i18n.language) ?? 'en';
+
 export function useLanguage(): Language {
-  const { t } = useTranslation();
-  return asLanguage(t('common.languageCode')) ?? 'en';
+  return useSyncExternalStore(subscribeToLanguage, getLanguage);
 }

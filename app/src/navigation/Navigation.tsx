@@ -5,16 +5,11 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { colors } from '@/constants/theme';
 import { linkingFor, takeAwaitedState } from './linking';
 import type { StackRoutes } from './routes';
 import { screensOf } from './screensOf';
 import { useVisitor } from './useVisitor';
-
-// As on a phone, so that a tab out of sight is also out of the keyboard's reach.
-if (Platform.OS === 'web') enableScreens();
 
 const THEME = {
   ...DefaultTheme,

@@ -1,7 +1,7 @@
 import type { Page } from '@kursiva/core/contract/fields';
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { PagedRead } from '@/api/usePagedRead';
@@ -9,6 +9,9 @@ import { EmptyState, Skeleton, Stack, type EmptyStateProps } from '@/components'
 import { space } from '@/constants/theme';
 import { LIST_KEYBOARD_PROPS } from '@/platform/keyboard';
 import { Loaded } from './Loaded';
+
+/** True inside a navigator whose unfocused screens keep their layout in a browser. */
+export const KeepsLayoutContext = createContext(false);
 
 interface PagedListProps<Item> {
   read: PagedRead<Page<Item>>;
@@ -22,8 +25,10 @@ interface PagedListProps<Item> {
 
 /** A long list with all its states. It fills a `<Screen scroll={false} flush>`. */
 export function PagedList<Item>({ read, renderItem, keyOf, header, empty }: PagedListProps<Item>) {
-  // Rows out of sight have no height in a browser, so the list would draw them all and lose its place.
-  const frozen = !useIsFocused() && Platform.OS === 'web';
+  const isFocused = useIsFocused();
+  const keepsLayout = use(KeepsLayoutContext);
+  // Under `display: none` every row measures 0, so the list would render all rows and lose its offset.
+  const frozen = Platform.OS === 'web' && !isFocused && !keepsLayout;
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     list.current?.scrollToTop({ animated: false });

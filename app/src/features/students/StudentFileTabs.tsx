@@ -4,6 +4,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StudentFileRoutes } from '@/navigation/routes';
+import { TabScene } from '@/navigation/TabScene';
 import { useMembership } from '@/store/session';
 import { FileTabBar } from './FileTabBar';
 import * as fileTabs from './fileTabs';
@@ -29,6 +30,7 @@ export function StudentFileTabs({ student }: { student: Student }) {
     <Tabs.Navigator
       backBehavior="none"
       tabBar={(props) => <FileTabBar {...props} />}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
     >
       {(isStaff(role) ? STAFF_TABS : TEACHER_TABS).map((name) => {

@@ -1,5 +1,4 @@
 export const en = {
-  languageCode: 'en',
   save: 'Save',
   saved: 'Saved',
   cancel: 'Cancel',
@@ -62,7 +61,6 @@ export const en = {
 };
 
 export const tr: typeof en = {
-  languageCode: 'tr',
   save: 'Kaydet',
   saved: 'Kaydedildi',
   cancel: 'Vazgeç',

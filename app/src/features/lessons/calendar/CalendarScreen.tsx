@@ -1,8 +1,9 @@
 import { isStaff } from '@kursiva/core/contract/endpoint';
 import { localDate } from '@kursiva/core/contract/fields';
-import { at, mondayOf, plusDays, timeAt } from '@kursiva/core/rules/dates';
+import { at, mondayOf, plusDays, timeAt, type LocalDate } from '@kursiva/core/rules/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { Read } from '@/api/useRead';
 import { Screen, Skeleton, Stack, useIsWide } from '@/components';
 import { Loaded } from '@/components/data';
 import { space } from '@/constants/theme';
@@ -17,23 +18,49 @@ import { FilterChips } from './FilterChips';
 import { FloatingActions } from './FloatingActions';
 import { Grid } from './Grid';
 import { dayColumns, hoursShown, teacherColumns, type Column, type Timetable } from './timetable';
-import { NO_ROOM, useFilters, useTimetable, type CalendarView } from './useTimetable';
+import { NO_ROOM, useFilters, useTimetable, type CalendarView, type Filters } from './useTimetable';
 import { WeekTiles } from './WeekTiles';
 
 const NOTHING_YET: Timetable = { lessons: [], teachers: [], branches: [], closedDays: [] };
 
+/** Holds the read hooks, which re-render on every focus change, apart from the memoised grid. */
 export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>) {
+  const { today } = useNow();
+  const view = route.params ?? {};
+  const date = localDate.safeParse(view.date).data ?? today;
+  const filters = useFilters(view);
+  const read = useTimetable(mondayOf(date), filters);
+  return (
+    <CalendarContent
+      navigation={navigation}
+      date={date}
+      focusedLessonId={view.lessonId}
+      filters={filters}
+      read={read}
+    />
+  );
+}
+
+interface CalendarContentProps extends Pick<ScreenProps<'Calendar'>, 'navigation'> {
+  date: LocalDate;
+  focusedLessonId: string | undefined;
+  filters: Filters;
+  read: Read<Timetable>;
+}
+
+function CalendarContent({
+  navigation,
+  date,
+  focusedLessonId,
+  filters,
+  read,
+}: CalendarContentProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const isWide = useIsWide();
-  const { today } = useNow();
   const staff = isStaff(useMembership().role);
-  const view = route.params ?? {};
-  const date = localDate.safeParse(view.date).data ?? today;
-  const monday = mondayOf(date);
-  const filters = useFilters(view);
-  const read = useTimetable(monday, filters);
 
+  const monday = mondayOf(date);
   const timetable = read.data ?? NOTHING_YET;
   const week = Array.from({ length: 7 }, (_, day) => plusDays(monday, day));
   const days = dayColumns(timetable, week);
@@ -71,9 +98,9 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>) {
         columns={columns}
         hours={hoursShown(timetable.branches, days)}
         focus={{
-          key: JSON.stringify([date, filtered, view.lessonId]),
+          key: JSON.stringify([date, filtered, focusedLessonId]),
           date,
-          lessonId: view.lessonId,
+          lessonId: focusedLessonId,
         }}
         namesTeachers={Boolean(filters.room)}
         onPlan={staff ? planAt : undefined}
