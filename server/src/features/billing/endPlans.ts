@@ -16,13 +16,15 @@ export async function endPlansWhere(
 ): Promise<number> {
   const { db, today } = context;
   const running = await db
-    .select({ id: plans.id })
+    .select({ id: plans.id, type: plans.type })
     .from(plans)
     .where(and(eq(plans.institutionId, context.institution.id), isNull(plans.endedOn), where));
+  if (running.length === 0) return 0;
   const planIds = running.map((plan) => plan.id);
+  const monthlyIds = running.filter((plan) => plan.type === 'monthly').map((plan) => plan.id);
 
   // A month that has begun is owed even if the sweep has not reached it yet.
-  await billPlans(context, planIds);
+  await billPlans(context, monthlyIds);
   await db
     .update(plans)
     .set({ endedOn: today, nextMonthOn: null })

@@ -25,8 +25,12 @@ export async function removeLessons(
   context: Context,
   lessonIds: readonly string[],
 ): Promise<string[]> {
+  if (lessonIds.length === 0) return [];
   const removedIds = idsOf(
-    await selectLessons(context, and(isAnyOf(lessons.id, lessonIds), isRemovable)),
+    await context.db
+      .select({ id: lessons.id })
+      .from(lessons)
+      .where(and(isAnyOf(lessons.id, lessonIds), isRemovable)),
   );
   await reopenItemsServedBy(context, removedIds);
   await context.db.delete(lessons).where(isAnyOf(lessons.id, removedIds));
