@@ -39,7 +39,7 @@ test('acceptance 2: a teacher’s clash is listed and blocks saving', async ({
   await expect(shown(page, 'No clashes')).toBeVisible();
 
   await field(page, 'Start').fill('2027-01-04T10:30');
-  await expect(shown(page, '4 Jan Mon · 10:00 – 11:00')).toBeVisible();
+  await expect(shown(page, 'Mon 4 Jan · 10:00 – 11:00')).toBeVisible();
   await expect(shown(page, 'Deniz Aksoy is teaching: İpek Işık')).toBeVisible();
   await expect(button(page, 'Save lesson')).toBeDisabled();
 
@@ -48,7 +48,7 @@ test('acceptance 2: a teacher’s clash is listed and blocks saving', async ({
     await expect(shown(page, 'No clashes')).toBeVisible();
     await bookIpek('2027-01-04T12:30');
     await button(page, 'Save lesson').click();
-    await expect(shown(page, '4 Jan Mon · 12:30 – 13:30')).toBeVisible();
+    await expect(shown(page, 'Mon 4 Jan · 12:30 – 13:30')).toBeVisible();
     await expect(button(page, 'Save lesson')).toBeDisabled();
   });
   expect(await startsOf(school, ela)).toEqual([]);

@@ -59,6 +59,12 @@ test('on a desk the menu stands beside every screen and lists what More holds', 
   await expect(heading(page, 'Students')).toBeVisible();
 });
 
+test('the desktop menu marks the section of a deep link', async ({ page, school, open }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await open(school.owner, '/collections/receivables');
+  await expect(tab(page, 'Collections')).toHaveAttribute('aria-selected', 'true');
+});
+
 test('offline shows saved data across a reload, disables writes and recovers by itself', async ({
   page,
   school,

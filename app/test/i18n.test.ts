@@ -1,6 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { i18n } from '@/i18n';
 import { en, tr } from '@/i18n/catalogues';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 
 test('formats follow the language, and read wall-clock text as it is written', async () => {
@@ -35,6 +36,19 @@ test('formats follow the language, and read wall-clock text as it is written', a
     '1.204',
     '%64',
   ]);
+});
+
+test.each([
+  ['en', 'Tue 12 Jan'],
+  ['tr', '12 Oca Sal'],
+])('a short day in %s reads %s', async (language, expected) => {
+  await i18n.changeLanguage(language);
+  const { result } = renderHook(useFormat);
+  expect(result.current.shortDay('2027-01-12', '2027-01-07')).toBe(expected);
+});
+
+test('dotted text cannot break after a number or before a dot', () => {
+  expect(dotted('17 Şub', false, 'Mert Kaya')).toBe('17\u00a0Şub\u00a0· Mert Kaya');
 });
 
 test.each(['<b>Ada</b>', '$t(common.save)', '$& $1', '{{code}}', '{{institution}}'])(

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { Row, useIsCompact, useIsNarrow, useIsWide } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { colors, sizes, space } from '@/constants/theme';
+import { SCROLL_VIEW_TAB_INDEX } from '@/platform/keyboard';
 
 /** What every screen shows under its title, such as the offline bar. */
 export const ScreenBannersContext = createContext<ReactNode>(null);
@@ -41,6 +42,7 @@ export function ScreenBody({
   return (
     <ScrollView
       ref={scrollRef}
+      tabIndex={SCROLL_VIEW_TAB_INDEX}
       style={styles.page}
       contentContainerStyle={[content, styles.scrolled]}
       keyboardShouldPersistTaps="handled"

@@ -43,6 +43,10 @@ function formatsIn(language: Language) {
   const month = written('LLLL yyyy');
   const shortDate = (value: LocalDate, today: LocalDate) =>
     Math.abs(daysBetween(today, dateOf(value))) < 180 ? dayMonth(value) : date(value);
+  const shortDay = (value: LocalDate, today: LocalDate) =>
+    language === 'tr'
+      ? `${shortDate(value, today)} ${weekdayShort(value)}`
+      : `${weekdayShort(value)} ${shortDate(value, today)}`;
   const nearDay = (value: LocalDate, today: LocalDate) => {
     const key = NEAR_DAYS[daysBetween(today, dateOf(value)) + 1];
     return key && t(key);
@@ -62,6 +66,8 @@ function formatsIn(language: Language) {
     dateLong,
     /** 22 Ara, with the year once it is half a year from today. */
     shortDate,
+    /** 12 Oca Sal, with the year as in `shortDate`. */
+    shortDay,
     /** 7 Ocak Perşembe */
     day,
     /** 7 Ocak 2027 Perşembe */
@@ -90,11 +96,9 @@ function formatsIn(language: Language) {
     /** Bugün, Yarın, Dün; otherwise 12 Ocak Salı, with the year if it is another. */
     relativeDay: (value: LocalDate, today: LocalDate) =>
       nearDay(value, today) ?? (yearOf(value) === yearOf(today) ? day : dayWithYear)(value),
-    /** Bugün, Yarın, Dün; otherwise 12 Oca Sal, with the year as in `shortDate`. */
-    relativeDayShort(value: LocalDate, today: LocalDate) {
-      const parts = [shortDate(value, today), weekdayShort(value)];
-      return nearDay(value, today) ?? (language === 'tr' ? parts : parts.reverse()).join(' ');
-    },
+    /** Bugün, Yarın, Dün; otherwise as `shortDay`. */
+    relativeShortDay: (value: LocalDate, today: LocalDate) =>
+      nearDay(value, today) ?? shortDay(value, today),
     /** Yarın 17:00; 9 Oca 11:00 */
     relativeDateTime: (value: LocalDateTime, today: LocalDate) =>
       `${nearDay(value, today) ?? shortDate(value, today)} ${timeOf(value)}`,

@@ -6,8 +6,15 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Icon, Stack, Text, Touchable, Wordmark } from '@/components';
 import { colors, radius, space } from '@/constants/theme';
 import { useMembership } from '@/store/session';
+import { ADDRESSES } from './addresses';
 import { MORE, tabsOf } from './menus';
 import type { RouteName } from './routes';
+
+/** The first segment of a route's path, such as `students`. */
+function getPathRoot(routeName: string | undefined): string | undefined {
+  const [, address] = Object.entries(ADDRESSES).find(([name]) => name === routeName) ?? [];
+  return address?.path.split('/')[0];
+}
 
 /** The tab bar of a wide window. */
 export function Sidebar() {
@@ -16,14 +23,15 @@ export function Sidebar() {
   const { role, institution } = useMembership();
   const tabs = tabsOf(role).filter(({ route }) => route !== 'More');
   const sections = isStaff(role) ? MORE : [];
+  const items = [...tabs, ...sections];
   const isSection = (name?: string) => sections.some(({ route }) => route === name);
 
   const isOverTabs = useNavigationState((state) => state.type === 'stack');
   const chosen = useNavigationState((state) => {
     if (state.type === 'tab') return state.routes[state.index]?.name;
     const [tabsRoute, above] = state.routes;
-    if (isSection(above?.name)) return above?.name;
-    return tabsRoute?.state?.routes[tabsRoute.state.index ?? 0]?.name;
+    const item = items.find(({ route }) => getPathRoot(route) === getPathRoot(above?.name));
+    return item?.route ?? tabsRoute?.state?.routes[tabsRoute.state.index ?? 0]?.name;
   });
 
   function open(name: RouteName) {
@@ -48,7 +56,7 @@ export function Sidebar() {
           </Text>
         </Stack>
         <Stack role="tablist" aria-label={t('navigation.menu')} gap={0} style={styles.menu}>
-          {[...tabs, ...sections].map(({ route, label, icon }) => {
+          {items.map(({ route, label, icon }) => {
             const tone = route === chosen ? 'inverse' : 'ink';
             return (
               <Touchable

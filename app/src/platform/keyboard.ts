@@ -10,3 +10,6 @@ export const LIST_KEYBOARD_PROPS = {
   // On the web, `on-drag` blurs the input at every scroll event, including programmatic ones.
   keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
 } as const;
+
+/** Lets a browser's keyboard scroll a view that contains no focusable control. */
+export const SCROLL_VIEW_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;

@@ -34,12 +34,7 @@ export function listMoneyScenarios(ids: DemoIds) {
     defineScenario('day-payments', 'DayPayments', { date: '2027-01-20' }),
     defineScenario('reports', 'Reports'),
     defineScenario('reports-months', 'Reports', undefined, tapEach('reports.monthByMonth')),
-    defineScenario(
-      'reports-period',
-      'Reports',
-      undefined,
-      tapEach('reports.period', 'reports.periods.custom'),
-    ),
+    defineScenario('reports-period', 'Reports', undefined, tapEach('reports.periods.sixMonths')),
   ];
 }
 

@@ -7,6 +7,9 @@ export const SAMPLE_IMAGE_PATH = fileURLToPath(
   new URL('../../../dev/demo/healthReport.png', import.meta.url),
 );
 
+/** Chromium's PDF viewer gives no signal when it has rendered a page. */
+const PDF_RENDER_MS = 3000;
+
 export function listStudentFileScenarios(ids: DemoIds) {
   const child = { studentId: ids.child };
   const getFileParams = (screen: keyof StudentFileRoutes, studentId = ids.child) => ({
@@ -82,7 +85,9 @@ export function listStudentFileScenarios(ids: DemoIds) {
       getFileParams('StudentConsent', ids.newStudent),
       tapEach('documents.consent.record'),
     ),
-    defineScenario('document-pdf', 'DocumentViewer', { documentId: ids.contract }),
+    defineScenario('document-pdf', 'DocumentViewer', { documentId: ids.contract }, (driver) =>
+      driver.page.waitForTimeout(PDF_RENDER_MS),
+    ),
     defineScenario('document-health', 'DocumentViewer', { documentId: ids.healthReport }),
     defineScenario('document-log', 'DocumentLog', child),
     defineScenario('parent-edit', 'ParentEditor', { ...child, parentId: ids.parent }),

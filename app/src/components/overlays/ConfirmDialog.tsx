@@ -8,6 +8,9 @@ import type { OpenQuestion } from '@/components/overlays/overlayStore';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/constants/theme';
 
+/** In points, padding included. The buttons stack when the label would wrap. */
+const BUTTON_WIDTH_PER_CHARACTER = 10.5;
+
 export function ConfirmDialog({
   title,
   message,
@@ -27,7 +30,7 @@ export function ConfirmDialog({
             </Text>
             {message ? <Text tone="secondary">{message}</Text> : null}
           </ScrollView>
-          <Columns>
+          <Columns least={Math.max(140, confirmLabel.length * BUTTON_WIDTH_PER_CHARACTER)}>
             <Button
               small
               variant="secondary"

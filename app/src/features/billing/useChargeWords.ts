@@ -34,7 +34,7 @@ export function useChargeWords() {
       case 'lesson':
         return t('charges.title.lesson', { date: format.shortDate(origin.start, today) });
       case 'package':
-        return t('charges.title.package', origin);
+        return t(origin.number > 1 ? 'charges.title.renewal' : 'charges.title.package', origin);
       case 'instalment':
         return origin.of > 1 ? t('charges.title.instalment', origin) : t('charges.title.courseFee');
       case 'month':

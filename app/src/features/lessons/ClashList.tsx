@@ -66,7 +66,7 @@ function LessonInTheWay({ busy }: { busy: NonEmpty<Clash> }) {
   return (
     <Stack gap={0}>
       <Text variant="smallStrong">
-        {`${format.shortDate(start, today)} ${format.weekdayShort(start)} · ${format.timeRange(start, durationMin)}`}
+        {`${format.shortDay(start, today)} · ${format.timeRange(start, durationMin)}`}
       </Text>
       {KINDS.flatMap(sentenceFor).map((sentence) => (
         <Text key={sentence} variant="small">

@@ -39,13 +39,15 @@ function stateOf({ status, roster, makeupOfId }: Lesson, studentId?: string) {
 export function LessonRow({ lesson: stored, studentId, dated }: LessonRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const formatDay = useIsCompact() ? format.relativeDayShort : format.relativeDay;
+  const isCompact = useIsCompact();
   const navigation = useNavigation();
   const { today } = useNow();
   const { role } = useMembership();
   const { lesson, waitingStudentIds } = useWaitingMarks(stored);
   const state = waitingStudentIds.length > 0 ? 'waiting' : stateOf(lesson, studentId);
   const seesWholeRoster = isStaff(role) || role === 'teacher';
+  const isThisYear = lesson.start.slice(0, 4) === today.slice(0, 4);
+  const formatDay = isThisYear && !isCompact ? format.relativeDay : format.relativeShortDay;
   const facts = [
     studentId && lesson.groupId && lesson.title,
     role !== 'teacher' && lesson.teacherName,

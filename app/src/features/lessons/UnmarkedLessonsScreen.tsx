@@ -1,7 +1,7 @@
 import { isStaff } from '@kursiva/core/contract/endpoint';
 import { useTranslation } from 'react-i18next';
 import { usePagedRead } from '@/api/usePagedRead';
-import { Screen } from '@/components';
+import { Row, Screen } from '@/components';
 import { PagedList } from '@/components/data';
 import { BranchFilter } from '@/features/institution/BranchFilter';
 import { useBranches, useBranchId } from '@/features/institution/useBranches';
@@ -20,10 +20,17 @@ export function UnmarkedLessonsScreen() {
       scroll={false}
       title={t('lessons.unmarked.title')}
       subtitle={t('lessons.unmarked.subtitle')}
-      filter={hasSeveralBranches && isStaff(role) && <BranchFilter />}
     >
       <PagedList
         read={lessons}
+        header={
+          hasSeveralBranches &&
+          isStaff(role) && (
+            <Row>
+              <BranchFilter />
+            </Row>
+          )
+        }
         keyOf={({ id }) => id}
         renderItem={(lesson) => <LessonRow dated lesson={lesson} />}
         empty={{ icon: 'checkmark-done', text: t('lessons.unmarked.empty') }}

@@ -1,6 +1,6 @@
 export const en = {
   newTitle: 'Plan a lesson',
-  makeupTitle: 'Schedule a make-up',
+  makeupTitle: 'Plan a make-up',
   rescheduleTitle: 'Reschedule',
   extendTitle: 'Extend the series',
 

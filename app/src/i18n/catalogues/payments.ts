@@ -14,7 +14,7 @@ export const en = {
     charges_other: '{{count}} charges',
     others_one: '{{count}} more unpaid charge',
     others_other: '{{count}} more unpaid charges',
-    together: '{{amount}} · collect together',
+    together: '{{amount}} · choose to add',
     willRemain: '{{amount}} will still be owed.',
     oldestFirst: 'The oldest due is paid first.',
     enterLeft: 'Enter what is left: {{amount}}',
@@ -44,7 +44,7 @@ export const en = {
   },
   credit: {
     title: 'Credit',
-    subtitle: 'Money on no charge',
+    subtitle: 'Paid but not applied',
     held: 'Held',
     use: 'Use credit',
     amount: '{{amount}} of credit',
@@ -107,7 +107,7 @@ export const tr: typeof en = {
     charges_other: '{{count}} alacak',
     others_one: 'Ödenmemiş {{count}} alacak daha var',
     others_other: 'Ödenmemiş {{count}} alacak daha var',
-    together: '{{amount}} · birlikte tahsil et',
+    together: '{{amount}} · eklemek için seçin',
     willRemain: '{{amount}} borç kalacak.',
     oldestFirst: 'Önce vadesi en eski olan ödenir.',
     enterLeft: 'Kalan tutarı yaz: {{amount}}',
@@ -125,7 +125,7 @@ export const tr: typeof en = {
     paidBack: 'İade edilen',
   },
   reverse: {
-    action: 'Geri al',
+    action: 'Ödemeyi geri al',
     title: 'Ödeme geri alınsın mı?',
     message:
       '{{amount}} tahsilat toplamından çıkar, karşıladığı borç yeniden açılır. Ödeme, gerekçenizle birlikte kayıtlarda kalır.',

@@ -6,7 +6,7 @@ export const en = {
   closed: {
     title: 'Closed days',
     subtitle: 'New series skip these days',
-    coming: 'Coming',
+    coming: 'Upcoming',
     past: 'Past year',
     empty: 'No closed days',
     emptyDetail: 'Close a holiday or a break, and its lessons go to the make-up pool.',
@@ -52,7 +52,7 @@ export const en = {
     offer: 'Turkey’s public holidays',
     open_one: '{{count}} is not closed yet',
     open_other: '{{count}} are not closed yet',
-    note: 'The ticked days close at all branches. The two feasts are calculated and can be a day off: check them against the official calendar.',
+    note: 'The ticked days close at all branches. The two feasts are calculated and may be wrong by a day: check them against the official calendar.',
     isClosed: 'Closed',
     allClosed: 'All of these holidays are closed',
     edit: 'Change the dates of {{name}}',

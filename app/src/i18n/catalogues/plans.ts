@@ -114,7 +114,7 @@ export const en = {
     action: 'End plan',
     title: 'End this plan today?',
     message:
-      'All up to today stays owed. Later lessons are “Not priced” unless another plan takes them.',
+      'Charges up to today are still owed. Later lessons are “Not priced” unless another plan takes them.',
     unpaid: 'Unpaid now: {{amount}}.',
     unusedRenewal:
       'No lesson of the newest package has been used. If its charge is not yet due, it becomes void, and anything paid on it becomes credit.',

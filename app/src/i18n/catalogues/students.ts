@@ -36,7 +36,7 @@ export const en = {
     noticeDetail: 'You can enrol them again later, with new lessons and plans.',
     whatHappens: 'What will happen',
     lessons: 'Future lessons removed',
-    groups: 'Groups left',
+    groups: 'Group memberships ended',
     plans: 'Pricing plans ended',
     makeups: 'Open make-ups closed',
     arrears: 'Still owed',

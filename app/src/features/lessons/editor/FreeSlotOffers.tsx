@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipGrid, Stack, Text, useIsNarrow, useIsWide } from '@/components';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/i18n/useFormat';
+import { useNow } from '@/store/clock';
 import { isSeries } from './lessonValues';
 import type { LessonForm } from './useLessonForm';
 
@@ -16,13 +17,13 @@ interface FreeSlotOffersProps extends LessonForm {
 export function FreeSlotOffers({ values, change, slots, rooms = [] }: FreeSlotOffersProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { today } = useNow();
   const weekly = isSeries(values);
   const inOrder = [...slots].sort((a, b) => a.start.localeCompare(b.start));
 
   function labelOf({ start, room }: FreeSlot) {
-    const when = [!weekly && format.dayMonth(start), format.weekdayShort(start), timeOf(start)]
-      .filter(Boolean)
-      .join(' ');
+    const day = weekly ? format.weekdayShort(start) : format.shortDay(start, today);
+    const when = `${day} ${timeOf(start)}`;
     return room && room !== values.room ? `${when} · ${room}` : when;
   }
 

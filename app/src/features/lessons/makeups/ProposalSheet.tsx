@@ -78,7 +78,7 @@ export function ProposalSheet({ lesson, items, onClose }: ProposalSheetProps) {
                   key={offer.start}
                   dense
                   tone="accent"
-                  label={`${format.dayMonth(offer.start)} ${format.weekdayShort(offer.start)} ${format.time(offer.start)}`}
+                  label={`${format.shortDay(offer.start, today)} ${format.time(offer.start)}`}
                   selected={offer.start === slot?.start}
                   onPress={() => pick(offer)}
                 />
