@@ -2,6 +2,7 @@ import type { DocumentKind, StudentDocument } from '@kursiva/core/contract/docum
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Icon, ListRow, type IconName } from '@/components';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 
@@ -30,7 +31,7 @@ export function DocumentRow({ document }: { document: StudentDocument }) {
     <ListRow
       leading={<Avatar icon={KIND_ICONS[kind]} />}
       title={name}
-      subtitle={`${t(`documents.kinds.${kind}`)} · ${format.shortDate(uploadedAt, today)} · ${size}`}
+      subtitle={dotted(t(`documents.kinds.${kind}`), format.shortDate(uploadedAt, today), size)}
       trailing={kind === 'health' && <Icon name="lock-closed" size={18} tone="secondary" />}
       onPress={() => navigation.navigate('DocumentViewer', { documentId: id })}
     />

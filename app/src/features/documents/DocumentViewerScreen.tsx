@@ -4,6 +4,7 @@ import { useRead } from '@/api/useRead';
 import { useWrite } from '@/api/useWrite';
 import { confirm, IconButton, Screen, toast } from '@/components';
 import { LoadedScreen } from '@/components/data';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import type { ScreenProps } from '@/navigation/routes';
 import { DocumentContent } from './DocumentContent';
@@ -35,7 +36,7 @@ export function DocumentViewerScreen({ route, navigation }: ScreenProps<'Documen
           back
           scroll={false}
           title={document.name}
-          subtitle={`${t(`documents.kinds.${document.kind}`)} · ${format.date(document.uploadedAt)}`}
+          subtitle={dotted(t(`documents.kinds.${document.kind}`), format.date(document.uploadedAt))}
           actions={
             <>
               <IconButton

@@ -2,6 +2,7 @@ import type { LessonDetail } from '@kursiva/core/contract/lessonRecords';
 import { useTranslation } from 'react-i18next';
 import { skip, useRead } from '@/api/useRead';
 import { FormSegmented, validInput } from '@/components/form';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { EditorFrame } from './EditorFrame';
 import { changesTo, skipDatesOf, valuesOf, type LessonValues } from './lessonValues';
@@ -31,7 +32,7 @@ export function RescheduleEditor({ lesson }: { lesson: LessonDetail }) {
       check={check}
       offers={offers}
       title={t('lessonEditor.rescheduleTitle')}
-      subtitle={`${lesson.title} · ${format.dateTime(lesson.start)}`}
+      subtitle={dotted(lesson.title, format.dateTime(lesson.start))}
       waitsFor={isChanged ? undefined : t('lessonEditor.unchanged')}
     >
       {lesson.seriesId && (

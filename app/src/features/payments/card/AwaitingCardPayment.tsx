@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { queryKey } from '@/api/reads';
 import { skip, useRead } from '@/api/useRead';
 import { Notice } from '@/components';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 import { useReadCache } from '@/store/readCache';
@@ -23,7 +24,10 @@ export function AwaitingCardPayment() {
       tone="warning"
       icon="hourglass-outline"
       title={t('card.initiated')}
-      text={`${format.money(latest.amountKurus)} · ${format.relativeDateTime(latest.createdAt, today)}`}
+      text={dotted(
+        format.money(latest.amountKurus),
+        format.relativeDateTime(latest.createdAt, today),
+      )}
       onPress={() => navigation.navigate('CardResult', { paymentId: latest.paymentId })}
     />
   );
