@@ -17,9 +17,11 @@ import { deviceLanguage, i18n } from '@/i18n';
 import { Navigation } from '@/navigation/Navigation';
 import { RootStack } from '@/navigation/RootStack';
 import { GestureRoot } from '@/platform/GestureRoot';
+import { styleScrollbars } from '@/platform/styleScrollbars';
 import { usePreferences } from '@/store/preferences';
 
 void SplashScreen.preventAutoHideAsync();
+styleScrollbars();
 
 const BANNERS = (
   <>

@@ -71,7 +71,7 @@ export function Button({
         style={[
           styles.button,
           small && styles.small,
-          small && icon && isCompact && styles.compact,
+          small && isCompact && styles.compact,
           variant !== 'plain' && { backgroundColor: fill, borderColor: edge },
         ]}
       >
@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     borderColor: colors.clear,
   },
   small: { minHeight: sizes.target, paddingHorizontal: space.card, borderRadius: radius.box },
-  compact: { gap: 5, paddingHorizontal: 10 },
+  compact: { minWidth: 72, gap: 5, paddingHorizontal: 9 },
   label: { fontSize: 16 },
   smallLabel: { fontSize: 14, lineHeight: 17 },
 });

@@ -39,8 +39,6 @@ const containerStyle: CSSProperties = {
   inset: 0,
   overflow: 'auto',
   overscrollBehavior: 'none',
-  scrollbarWidth: 'thin',
-  scrollbarColor: `${colors.muted} ${colors.page}`,
   scrollPaddingTop: 56,
   isolation: 'isolate',
 };

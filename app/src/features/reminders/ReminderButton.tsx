@@ -2,7 +2,7 @@ import type { ReminderState } from '@kursiva/core/contract/reminders';
 import { dateOf } from '@kursiva/core/rules/dates';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/api/useWrite';
-import { Button, Stack, Text, toast, useIsNarrow } from '@/components';
+import { Button, Stack, Text, toast, useIsCompact } from '@/components';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
@@ -20,7 +20,7 @@ export function ReminderButton({ charge, chargeIds }: ReminderButtonProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useNow();
-  const isNarrow = useIsNarrow();
+  const isCompact = useIsCompact();
   const reminder = useWrite('sendReminder');
 
   async function send() {
@@ -53,7 +53,7 @@ export function ReminderButton({ charge, chargeIds }: ReminderButtonProps) {
       <Button
         small
         variant="secondary"
-        icon={isNarrow ? undefined : 'chatbubble-outline'}
+        icon={isCompact ? undefined : 'chatbubble-outline'}
         label={t('messages.reminder.send')}
         busy={reminder.busy}
         disabledReason={

@@ -1,0 +1,2 @@
+/** A phone's scroll indicators need no styling. */
+export function styleScrollbars(): void {}
