@@ -28,6 +28,7 @@ async function administer(
 const hasCode = (error: unknown, ...codes: string[]) =>
   error instanceof DatabaseError && codes.includes(error.code ?? '');
 const NO_SUCH_DATABASE = '3D000';
+const INSUFFICIENT_PRIVILEGE = '42501';
 const CREATED_MEANWHILE = ['42P04', '23505'];
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
@@ -44,5 +45,12 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
-export const dropDatabase = (databaseUrl: string) =>
-  administer(databaseUrl, (database) => `drop database if exists ${database} with (force)`);
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  try {
+    await administer(databaseUrl, (database) => `drop database if exists ${database} with (force)`);
+  } catch (error) {
+    if (!hasCode(error, INSUFFICIENT_PRIVILEGE)) throw error;
+    // `force` needs a superuser to terminate an autovacuum worker; a plain drop cancels the worker.
+    await administer(databaseUrl, (database) => `drop database ${database}`);
+  }
+}
