@@ -29,7 +29,7 @@ export function RoleTabs() {
         // A browser's back button retraces every step; Android's goes home, then leaves.
         backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
         tabBar={(props) => (isWide ? <Sidebar /> : <BottomTabBar {...props} />)}
-          screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         screenOptions={{
           lazy: false,
           headerShown: false,
