@@ -1,5 +1,6 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { refuse } from '../http/refuse';
+import type { Db } from './connect';
 
 type ArrayType = 'uuid' | 'text' | 'date' | 'timestamptz' | 'int' | 'bigint' | 'boolean';
 
@@ -20,6 +21,19 @@ export const totalOf = (amount: SQLWrapper, where: SQL = sql`true`) =>
   sql`coalesce(sum(${amount}) filter (where ${where}), 0)`.mapWith(Number);
 
 export const countOf = (where: SQL) => sql`count(*) filter (where ${where})`.mapWith(Number);
+
+/** Builds a query with placeholders once per pool or connection, and not on every request. */
+export function prepareOnce<Prepared>(
+  name: string,
+  buildQuery: (db: Db) => { prepare(name: string): Prepared },
+): (db: Db) => Prepared {
+  const preparedByDb = new WeakMap<Db, Prepared>();
+  return (db) => {
+    const prepared = preparedByDb.get(db) ?? buildQuery(db).prepare(name);
+    preparedByDb.set(db, prepared);
+    return prepared;
+  };
+}
 
 /** The row that a query by id found. No row, as for anything out of scope, is a 404. */
 export function found<Row>(rows: readonly Row[], field?: string): Row {

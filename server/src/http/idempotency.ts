@@ -1,12 +1,32 @@
 import { DAY_MS } from '@kursiva/core/rules/dates';
-import { eq, lt } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
 import { createHmac } from 'node:crypto';
 import type { Services, UserContext } from '../context';
+import { prepareOnce } from '../db/queries';
 import { answeredRequests } from '../db/tables/requests';
 import { seal, unseal } from '../sealing';
 import { refuse } from './refuse';
 
 const DAYS_REMEMBERED = 7;
+
+const selectAnswer = prepareOnce('select_answer', (db) =>
+  db
+    .select()
+    .from(answeredRequests)
+    .where(eq(answeredRequests.keyHash, sql.placeholder('keyHash'))),
+);
+
+const insertAnswer = prepareOnce('insert_answer', (db) =>
+  db
+    .insert(answeredRequests)
+    .values({
+      keyHash: sql.placeholder('keyHash'),
+      requestHash: sql.placeholder('requestHash'),
+      sealedAnswer: sql.placeholder('sealedAnswer'),
+      answeredAt: sql.placeholder('answeredAt'),
+    })
+    .onConflictDoNothing(),
+);
 
 /**
  * Runs a write once per key, inside the write's own transaction; a repeat gets the first answer.
@@ -25,10 +45,7 @@ export async function answerOnce(
   const keyHash = derive('lookup');
   const requestHash = derive(request);
 
-  const [earlier] = await db
-    .select()
-    .from(answeredRequests)
-    .where(eq(answeredRequests.keyHash, keyHash));
+  const [earlier] = await selectAnswer(db).execute({ keyHash });
   if (earlier) {
     if (!earlier.requestHash.equals(requestHash)) refuse('idempotency_conflict');
     return JSON.parse(unseal(derive('seal'), earlier.sealedAnswer).toString());
@@ -36,10 +53,12 @@ export async function answerOnce(
 
   const answer = await write();
   const sealedAnswer = seal(derive('seal'), Buffer.from(JSON.stringify(answer)));
-  const stored = await db
-    .insert(answeredRequests)
-    .values({ keyHash, requestHash, sealedAnswer, answeredAt: now })
-    .onConflictDoNothing();
+  const stored = await insertAnswer(db).execute({
+    keyHash,
+    requestHash,
+    sealedAnswer,
+    answeredAt: now,
+  });
   // The same key was just used under another institution's lock.
   if (!stored.rowCount) refuse('idempotency_conflict');
   return answer;

@@ -1,8 +1,8 @@
 import { searchKey } from '@kursiva/core/rules/searchKey';
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { Context, MemberContext } from '../../context';
 import { findTeacher } from '../../db/lookups';
-import { isAnyOf } from '../../db/queries';
+import { isAnyOf, prepareOnce } from '../../db/queries';
 import { rooms } from '../../db/tables/institution';
 import { students } from '../../db/tables/students';
 import { refuse } from '../../http/refuse';
@@ -29,6 +29,13 @@ export async function findBookableTeacher(
   return teacher;
 }
 
+const selectBranchRooms = prepareOnce('select_branch_rooms', (db) =>
+  db
+    .select({ id: rooms.id, name: rooms.name })
+    .from(rooms)
+    .where(and(eq(rooms.branchId, sql.placeholder('branchId')), not(rooms.removed))),
+);
+
 /** The id of a branch's room, however its name is cased or accented; null for no room. */
 export async function findRoomId(
   { db }: Context,
@@ -36,10 +43,7 @@ export async function findRoomId(
   name: string | null | undefined,
 ): Promise<string | null> {
   if (!name) return null;
-  const branchRooms = await db
-    .select({ id: rooms.id, name: rooms.name })
-    .from(rooms)
-    .where(and(eq(rooms.branchId, branchId), not(rooms.removed)));
+  const branchRooms = await selectBranchRooms(db).execute({ branchId });
   const key = searchKey(name);
   const room = branchRooms.find((candidate) => searchKey(candidate.name) === key);
   return room?.id ?? refuse('unknown_room', { field: 'room', room: name });
