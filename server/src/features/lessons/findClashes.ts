@@ -42,18 +42,25 @@ export async function findClashes(
   const movingIds = slots.flatMap(({ lessonId }) => lessonId ?? []);
 
   const { rows } = await db.execute<ClashRow>(sql`
-    with hit as materialized (
-      select wanted_id, wanted_start, held.*
+    with requested as (
+      select wanted_id, wanted_start, unnest(resource_ids) as resource_id,
+        tstzrange(wanted_start, wanted_end) as during
       from json_to_recordset(${JSON.stringify(wanted)}) as wanted
-          (wanted_id uuid, wanted_start timestamptz, wanted_end timestamptz, resource_ids uuid[]),
-        unnest(resource_ids) as resource (id),
+        (wanted_id uuid, wanted_start timestamptz, wanted_end timestamptz, resource_ids uuid[])
+    ), held as materialized (
+      select booking.*
+      from (select resource_id as id, range_agg(during) as spans from requested group by resource_id) resource,
         lateral (
-          select resource_id, lesson_id, lower(during) as busy_from, upper(during) as busy_until
-          from bookings
-          where resource_id = resource.id and during && tstzrange(wanted_start, wanted_end)
-          offset 0 -- keeps this one index probe per slot, whatever the planner guesses of the JSON
-        ) held
-      where not ${isAnyOf(sql`held.lesson_id`, movingIds)}
+          select resource_id, lesson_id, during from bookings
+          where resource_id = resource.id and during && resource.spans
+          offset 0 -- keeps this one index probe per resource, whatever the planner guesses of the JSON
+        ) booking
+      where not ${isAnyOf(sql`booking.lesson_id`, movingIds)}
+    ), hit as materialized (
+      select wanted_id, wanted_start, resource_id, lesson_id,
+        lower(held.during) as busy_from, upper(held.during) as busy_until
+      from held join requested using (resource_id)
+      where held.during && requested.during
       union all
       select * from json_to_recordset(${JSON.stringify(mutual)}) as mutual (wanted_id uuid,
         wanted_start timestamptz, resource_id uuid, lesson_id uuid, busy_from timestamptz, busy_until timestamptz)
