@@ -18,6 +18,9 @@ export function PaymentWhereabouts({ payment }: { payment: Payment }) {
   const creditKurus = sumKurus(parts, (part) => part.creditKurus);
   const paidBackKurus = sumKurus(parts, (part) => part.paidBackKurus);
   const names = new Map(parts.map((part) => [part.studentId, studentName(part.studentName)]));
+  const creditHolders = parts
+    .filter((part) => part.creditKurus > 0)
+    .map((part) => studentName(part.studentName));
   if (allocations.length === 0 && creditKurus + paidBackKurus === 0) return null;
 
   return (
@@ -42,6 +45,7 @@ export function PaymentWhereabouts({ payment }: { payment: Payment }) {
         <ListRow
           icon="wallet-outline"
           title={t('payments.credit.title')}
+          subtitle={names.size > 1 ? creditHolders.join(', ') : undefined}
           trailing={<Amount kurus={creditKurus} />}
           onPress={words.reader === 'staff' ? () => navigation.navigate('Credits') : undefined}
         />

@@ -37,6 +37,7 @@ function InviteManager({ onInvited }: { onInvited: (invitation: Invitation) => v
         form={form}
         name="name"
         label={t('common.fullName')}
+        placeholder={t('students.optional')}
         autoCapitalize="words"
         autoComplete="off"
       />

@@ -122,7 +122,12 @@ function CalendarContent({
     >
       <FilterChips {...controls} />
       {!(isWide && showsWeek) && (
-        <WeekTiles days={days} chosen={date} onChoose={(chosen) => show({ date: chosen })} />
+        <WeekTiles
+          days={days}
+          isLoaded={read.data !== undefined}
+          chosen={date}
+          onChoose={(chosen) => show({ date: chosen })}
+        />
       )}
       <ClosedDayNotice timetable={timetable} dates={showsWeek ? week : [date]} />
       <Loaded read={read}>{() => (columns.length > 0 ? grid : withoutColumns)}</Loaded>

@@ -10,11 +10,13 @@ import type { Column } from './timetable';
 
 interface WeekTilesProps {
   days: Column[];
+  /** While false, the lesson counts are unknown and are not announced. */
+  isLoaded: boolean;
   chosen: LocalDate;
   onChoose: (date: LocalDate) => void;
 }
 
-export function WeekTiles({ days, chosen, onChoose }: WeekTilesProps) {
+export function WeekTiles({ days, isLoaded, chosen, onChoose }: WeekTilesProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   return (
@@ -28,6 +30,7 @@ export function WeekTiles({ days, chosen, onChoose }: WeekTilesProps) {
         <Tile
           key={day.key}
           day={day}
+          isLoaded={isLoaded}
           isChosen={day.date === chosen}
           onPress={() => onChoose(day.date)}
         />
@@ -36,7 +39,14 @@ export function WeekTiles({ days, chosen, onChoose }: WeekTilesProps) {
   );
 }
 
-function Tile({ day, isChosen, onPress }: { day: Column; isChosen: boolean; onPress: () => void }) {
+interface TileProps {
+  day: Column;
+  isLoaded: boolean;
+  isChosen: boolean;
+  onPress: () => void;
+}
+
+function Tile({ day, isLoaded, isChosen, onPress }: TileProps) {
   const format = useFormat();
   const isToday = useNow().today === day.date;
   const isWide = useIsWide();
@@ -45,7 +55,7 @@ function Tile({ day, isChosen, onPress }: { day: Column; isChosen: boolean; onPr
     <Touchable
       role="radio"
       aria-checked={isChosen}
-      aria-label={`${format.day(day.date)}, ${load}`}
+      aria-label={isLoaded ? `${format.day(day.date)}, ${load}` : format.day(day.date)}
       onPress={onPress}
       style={styles.target}
     >
