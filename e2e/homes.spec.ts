@@ -124,7 +124,7 @@ test('teacher, parent and student each find their own part at home, in one reque
 
   await button(page, /50%.*1 present · 1 absent/).click();
   await expect(radio(page, 'İpek')).toBeChecked();
-  await expect(button(page, /22 December 2026.*Absent/)).toBeVisible();
+  await expect(button(page, /Tue 22 Dec.*Absent/)).toBeVisible();
   await radio(page, 'Schedule').click();
   await expect(button(page, /17:00.*Thursday, 7 January/)).toBeVisible();
   await tab(page, 'Payments').click();

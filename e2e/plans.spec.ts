@@ -31,7 +31,7 @@ test('acceptance 5: ₺1.000 in three instalments is ₺333,34, ₺333,33 and �
   await expect(card(page, 'Instalment 2/3')).toContainText(/due 28\sFeb.*₺333,33/);
   await expect(card(page, 'Instalment 3/3')).toContainText(/due 31\sMar.*₺333,33/);
 
-  await button(page, 'Collect several at once').click();
+  await button(page, 'Collect several').click();
   await confirmWith(page, 'Collect ₺1.000,00');
   await button(page, /Statement/).click();
   await expect(button(page, /^Payment/)).toContainText(/-₺1\.000,00.*balance ₺0,00/);

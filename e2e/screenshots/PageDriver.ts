@@ -58,7 +58,7 @@ export class PageDriver {
   async tap(label: string) {
     const root = await this.getActiveRoot();
     const pattern = this.getLabelPattern(label);
-    const controls = root.locator('button, [tabindex="0"]:not([aria-disabled="true"])');
+    const controls = root.locator('button, [role][tabindex="0"]:not([aria-disabled="true"])');
     await controls
       .and(root.getByLabel(pattern))
       .or(controls.getByText(pattern))

@@ -7,7 +7,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import type { PagedRead } from '@/api/usePagedRead';
 import { EmptyState, Skeleton, Stack, type EmptyStateProps } from '@/components';
 import { space } from '@/constants/theme';
-import { LIST_KEYBOARD_PROPS } from '@/platform/keyboard';
+import { LIST_KEYBOARD_PROPS, SCROLL_VIEW_TAB_INDEX } from '@/platform/keyboard';
 import { Loaded } from './Loaded';
 
 /** True inside a navigator whose unfocused screens keep their layout in a browser. */
@@ -55,6 +55,7 @@ export function PagedList<Item>({ read, renderItem, keyOf, header, empty }: Page
         onRefresh={read.refresh}
         refreshing={read.refreshing}
         maintainVisibleContentPosition={{ disabled: true }}
+        tabIndex={SCROLL_VIEW_TAB_INDEX}
         {...LIST_KEYBOARD_PROPS}
       />
     </Freeze>

@@ -2,6 +2,7 @@ import type { SmsLog, SmsStatus } from '@kursiva/core/contract/messages';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Stack, Tag, Text } from '@/components';
 import { space, type Tone } from '@/constants/theme';
+import { dotted } from '@/i18n/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/store/clock';
 import { SmsBubble } from './SmsBubble';
@@ -20,7 +21,7 @@ export function SmsRow({ sms }: { sms: SmsLog }) {
       <ListRow
         bare
         title={sms.parentName ?? phone}
-        subtitle={sms.parentName ? `${kind} · ${phone}` : kind}
+        subtitle={sms.parentName ? dotted(kind, phone) : kind}
         trailing={
           <>
             <Tag label={t(`messages.log.statuses.${sms.status}`)} tone={TONES[sms.status]} />

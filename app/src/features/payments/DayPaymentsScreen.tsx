@@ -49,7 +49,7 @@ export function DayPaymentsScreen({ route, navigation }: ScreenProps<'DayPayment
             label={t('common.date')}
             value={date}
             max={today}
-            display={format.dateLong}
+            display={format.date}
             onChange={show}
           />
         </Stack>

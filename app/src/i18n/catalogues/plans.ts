@@ -36,7 +36,7 @@ export const en = {
     noPlanDetail: 'Choose how this student pays, and the charges follow by themselves.',
     showEnded: 'Show ended plans ({{number}})',
     unpaid: 'Unpaid charges',
-    collectAll: 'Collect several at once',
+    collectAll: 'Collect several',
     notPriced_one: '{{count}} lesson is not priced',
     notPriced_other: '{{count}} lessons are not priced',
     manyNotPriced: 'More than {{number}} lessons are not priced',
@@ -60,7 +60,7 @@ export const en = {
     replaces: 'The student’s current plan for this group ({{price}}) ends when you save.',
     otherPlan: 'Current plan: {{plan}}',
     fate: {
-      keeps_lessons: 'Keeps the lessons planned so far',
+      keeps_lessons: 'Keeps its planned lessons',
       ends: 'Ends today',
       undecided: 'Decide lesson by lesson',
     },

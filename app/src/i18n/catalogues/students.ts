@@ -129,7 +129,7 @@ export const tr: typeof en = {
     groups: 'Ayrılacağı gruplar',
     plans: 'Bitecek ücret planları',
     makeups: 'Kapanacak telafiler',
-    arrears: 'Birikmiş borç',
+    arrears: 'Kalan borç',
     instalmentChoice: 'Vadesi gelmemiş taksitler',
     instalments_one: 'Vadesi gelmemiş {{count}} taksit, ödenmemiş: {{amount}}',
     instalments_other: 'Vadesi gelmemiş {{count}} taksit, ödenmemiş: {{amount}}',

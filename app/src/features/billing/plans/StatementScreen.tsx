@@ -56,7 +56,7 @@ function EntryRow({ entry }: { entry: StatementEntry }) {
           {struck ? (
             <Tag label={t(`plans.statement.struck.${kind}`)} />
           ) : (
-            <Text tabular variant="small" tone="secondary">
+            <Text tabular variant="small" tone="secondary" align="right">
               {t(balanceKurus < 0 ? 'plans.statement.inCredit' : 'plans.statement.balance', {
                 amount: format.money(Math.abs(balanceKurus)),
               })}

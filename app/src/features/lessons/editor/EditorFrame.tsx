@@ -5,7 +5,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { Read } from '@/api/useRead';
-import { Notice, type ScreenProps } from '@/components';
+import { Notice, useIsNarrow, type ScreenProps } from '@/components';
 import { FormScreen } from '@/components/form';
 import { useFormat } from '@/i18n/useFormat';
 import { BookingSummary } from './BookingSummary';
@@ -36,11 +36,14 @@ export function EditorFrame({
   offers,
   moves,
   waitsFor,
+  actions,
   children,
   ...screen
 }: EditorFrameProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  // On a small phone the branch select would wrap the title, so it goes below as a filter.
+  const headerControls = useIsNarrow() ? { filter: actions } : { actions };
   const scroller = useRef<ScrollView>(null);
   const { form, values } = editor;
   const { clashes = [], dates = [] } = check.data ?? {};
@@ -58,7 +61,7 @@ export function EditorFrame({
   };
 
   return (
-    <FormScreen form={form} submit={submit} scrollRef={scroller} {...screen}>
+    <FormScreen form={form} submit={submit} scrollRef={scroller} {...headerControls} {...screen}>
       {children}
       {check.refusal && !isRefusalShown && !form.disabledReason && (
         <Notice tone="danger" text={format.refusal(check.refusal)} />
