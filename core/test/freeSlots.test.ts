@@ -20,7 +20,7 @@ const search = (fields: Partial<SlotSearch>): SlotSearch => ({
   lastDay: MONDAY + 6,
   finalDay: Infinity,
   lessons: [{ week: 0, durationMin: 60, people: [] }],
-  wanted: wallMinutes('2027-01-11T17:00'),
+  requestedStart: wallMinutes('2027-01-11T17:00'),
   notBefore: 0,
   openingHours: { from: 9 * 60, to: 21 * 60 },
   avoid: [],
@@ -32,7 +32,7 @@ const search = (fields: Partial<SlotSearch>): SlotSearch => ({
 const offered = (fields: Partial<SlotSearch>, most: number) =>
   bestFreeSlots(search(fields), most).map(({ start }) => wallClockAt(start));
 
-test('offers lie near the wanted time, two hours apart and two a day at most', () => {
+test('offers lie near the requested time, two hours apart and two a day at most', () => {
   expect(offered({}, 5)).toEqual([
     '2027-01-11T17:00',
     '2027-01-11T15:00',

@@ -22,7 +22,7 @@ export interface SlotSearch {
   lessons: readonly WeeklyLesson[];
   /** Lessons that would land after this day are not held. */
   finalDay: number;
-  wanted: number;
+  requestedStart: number;
   notBefore: number;
   /** Minutes since midnight. */
   openingHours: Span;
@@ -97,8 +97,8 @@ function slotsOn(day: number, search: SlotSearch): RankedSlot[] {
       taught.length > 0 ? 0 : 1,
       taught.some((lesson) => follows(lesson, span) || follows(span, lesson)) ? 0 : 1,
       room === search.rooms[0] ? 0 : 1,
-      Math.abs(day - dayAt(search.wanted)),
-      minutesApart(start, search.wanted),
+      Math.abs(day - dayAt(search.requestedStart)),
+      minutesApart(start, search.requestedStart),
     ];
     slots.push({ start, room: room?.name ?? null, rank });
   }
@@ -112,7 +112,7 @@ function byRank(a: RankedSlot, b: RankedSlot): number {
 
 /**
  * The best free slots: the teacher's days at the branch first, then next to their lessons, then in
- * the preferred room and near the wanted time. Offers are spread out, so that each is a real choice.
+ * the preferred room and near the requested time. Offers are spread out, so that each is a real choice.
  */
 export function bestFreeSlots(search: SlotSearch, most: number): Slot[] {
   const slots: RankedSlot[] = [];

@@ -26,15 +26,15 @@ export async function findFreeSlots(
   // Dates skipped because they clash at this time need no skipping at another.
   const draft = await draftLessons(context, { ...input, skipDates: [] });
   const { branchId, teacherId, roomId, durationMin } = draft;
-  const wanted = draft.occurrences[0]?.start ?? input.start;
+  const requestedStart = draft.occurrences[0]?.start ?? input.start;
   const resourceIds = [teacherId, ...draft.studentIds];
-  const weeks = weeklyDates(dateOf(wanted), input.repeatUntil ?? dateOf(wanted));
+  const weeks = weeklyDates(dateOf(requestedStart), input.repeatUntil ?? dateOf(requestedStart));
   const lostLesson = draft.makeupOfId ? await findLesson(context, draft.makeupOfId) : undefined;
   return offersFor(context, {
     branchId,
     teacherId,
     roomId,
-    wanted,
+    requestedStart,
     lessons: weeks.map((_, week) => ({ week, durationMin, resourceIds })),
     until: input.repeatUntil,
     avoid: lostLesson && dayLost(context, lostLesson),
@@ -51,7 +51,7 @@ export async function findRescheduleSlots(
     branchId: edited.branchId,
     teacherId,
     roomId,
-    wanted: input.start ?? context.zone.momentOf(edited.start),
+    requestedStart: input.start ?? context.zone.momentOf(edited.start),
     lessons: moved.map((lesson) => ({
       week: (lesson.seriesWeek ?? 0) - (edited.seriesWeek ?? 0),
       durationMin: lesson.durationMin,
@@ -68,5 +68,5 @@ export async function findMakeupSlots(
 ): Promise<SlotOffers> {
   const { lostLesson, studentIds } = await findOpenItemsOfOneLesson(context, makeupItemIds);
   const wish = makeupWish(context, { ...lostLesson, studentIds });
-  return offersFor(context, { ...wish, wanted: start ?? wish.wanted });
+  return offersFor(context, { ...wish, requestedStart: start ?? wish.requestedStart });
 }

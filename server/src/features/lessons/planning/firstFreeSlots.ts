@@ -23,7 +23,7 @@ export function makeupWish(context: InstitutionContext, lost: LostLesson): SlotW
     branchId,
     teacherId,
     roomId,
-    wanted: context.zone.momentOf(lost.start),
+    requestedStart: context.zone.momentOf(lost.start),
     lessons: [{ week: 0, durationMin, resourceIds: [teacherId, ...studentIds] }],
     avoid: dayLost(context, lost),
   };

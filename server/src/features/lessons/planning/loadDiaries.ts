@@ -3,7 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { InstitutionContext } from '../../../context';
 import { arrayOf } from '../../../db/queries';
 
-/** Whose diary is wanted, and for which day numbers. */
+/** Whose diary is requested, and for which day numbers. */
 export interface DiaryPages {
   id: string;
   firstDay: number;
@@ -11,10 +11,10 @@ export interface DiaryPages {
 }
 
 /** Pages of one diary that overlap or touch are read as one. */
-function merged(wanted: readonly DiaryPages[]): DiaryPages[] {
+function merged(requestedRanges: readonly DiaryPages[]): DiaryPages[] {
   const latest = new Map<string, DiaryPages>();
   const result: DiaryPages[] = [];
-  for (const pages of [...wanted].sort((a, b) => a.firstDay - b.firstDay)) {
+  for (const pages of [...requestedRanges].sort((a, b) => a.firstDay - b.firstDay)) {
     const earlier = latest.get(pages.id);
     if (earlier && pages.firstDay <= earlier.lastDay + 1) {
       earlier.lastDay = Math.max(earlier.lastDay, pages.lastDay);
@@ -27,8 +27,8 @@ function merged(wanted: readonly DiaryPages[]): DiaryPages[] {
   return result;
 }
 
-function pagesTable({ zone }: InstitutionContext, wanted: readonly DiaryPages[]): SQL {
-  const pages = merged(wanted);
+function pagesTable({ zone }: InstitutionContext, requestedRanges: readonly DiaryPages[]): SQL {
+  const pages = merged(requestedRanges);
   const midnight = (day: number) => zone.instantOf(wallClockAt(day * DAY_MINUTES)).toISOString();
   const ids = pages.map(({ id }) => id);
   const starts = pages.map(({ firstDay }) => midnight(firstDay));
@@ -58,14 +58,14 @@ async function readDiaries({ db, institution }: InstitutionContext, entries: SQL
 /** When each teacher, student or room is booked, leaving out the lessons that are being moved. */
 export function loadBookings(
   context: InstitutionContext,
-  wanted: readonly DiaryPages[],
+  requestedRanges: readonly DiaryPages[],
   movingIds: readonly string[] = [],
 ): Promise<(id: string) => Diary> {
   // `offset 0` keeps this one index probe per page: the planner cannot know how few pages there are.
   return readDiaries(
     context,
     sql`select pages.id as key, lower(booked.during) as starts, upper(booked.during) as ends
-      from ${pagesTable(context, wanted)}, lateral (
+      from ${pagesTable(context, requestedRanges)}, lateral (
         select during from bookings
         where resource_id = pages.id and during && tstzrange(pages.starts, pages.ends)
           and lesson_id <> all(${arrayOf('uuid', movingIds)})
@@ -76,14 +76,14 @@ export function loadBookings(
 /** When each teacher teaches at each branch. */
 export async function loadTeaching(
   context: InstitutionContext,
-  wanted: readonly DiaryPages[],
+  requestedRanges: readonly DiaryPages[],
   movingIds: readonly string[],
 ): Promise<(teacherId: string, branchId: string) => Diary> {
   const diaryAt = await readDiaries(
     context,
     sql`select pages.id::text || taught.branch_id as key, taught.start as starts,
         taught.start + taught.duration_min * interval '1 minute' as ends
-      from ${pagesTable(context, wanted)}, lateral (
+      from ${pagesTable(context, requestedRanges)}, lateral (
         select branch_id, start, duration_min from lessons
         where teacher_id = pages.id and start >= pages.starts and start < pages.ends
           and status <> 'cancelled' and id <> all(${arrayOf('uuid', movingIds)})

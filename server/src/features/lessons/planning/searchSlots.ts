@@ -27,12 +27,12 @@ const PREFERRED_ROOM_PASS: SearchPass = { days: 7, roomCount: 1 };
 const ALL_ROOMS_PASS: SearchPass = { days: 7, roomCount: Infinity };
 const SIX_WEEK_PASS: SearchPass = { days: 42, roomCount: Infinity };
 
-/** What a slot is wanted for: one lesson, or one in each of several weeks. */
+/** What a slot is requested for: one lesson, or one in each of several weeks. */
 export interface SlotWish {
   branchId: string;
   teacherId: string;
   roomId: string | null;
-  wanted: LocalDateTime;
+  requestedStart: LocalDateTime;
   /** `week` counts from the first lesson; `resourceIds` must all be free, as well as a room. */
   lessons: { week: number; durationMin: number; resourceIds: readonly string[] }[];
   /** The end of a new series, which a later start does not push back. */
@@ -53,7 +53,7 @@ const isWeekly = ({ lessons }: SlotWish) => lessons.length > 1;
  * tried on each weekday once: putting it off any further would lose it weeks.
  */
 function daysToSearch(wish: SlotWish, today: LocalDate, days: number) {
-  const date = dateOf(wish.wanted);
+  const date = dateOf(wish.requestedStart);
   const notPast = (day: LocalDate) => dayNumberOf(day < today ? today : day);
   const firstDay = notPast(wish.until ? date : mondayOf(date));
   return { firstDay, lastDay: isWeekly(wish) ? firstDay + 6 : notPast(date) + days };
@@ -92,12 +92,12 @@ interface SearchOptions {
 
 async function fillFreeRooms(
   context: InstitutionContext,
-  { branchId, wanted, lessons, premises, offers }: Search,
+  { branchId, requestedStart, lessons, premises, offers }: Search,
   { movingIds = [] }: SearchOptions,
 ): Promise<void> {
-  if (dateOf(wanted) < context.today) return;
+  if (dateOf(requestedStart) < context.today) return;
   const spans = lessons.map(({ week, durationMin }) => {
-    const from = wallMinutes(wanted) + week * WEEK_MINUTES;
+    const from = wallMinutes(requestedStart) + week * WEEK_MINUTES;
     return { from, to: from + durationMin };
   });
   const busyIds = await loadBusyRoomIds(context, branchId, spans, movingIds);
@@ -125,7 +125,7 @@ async function fillOffers(
   const notBefore = wallMinutes(context.zone.momentOf(context.now)) + NOTICE_MINUTES;
 
   for (const { search, range } of rounds) {
-    const wanted = wallMinutes(search.wanted);
+    const requestedStart = wallMinutes(search.requestedStart);
     const finalDay = search.until ? dayNumberOf(search.until) : Infinity;
     const lessons = search.lessons.map(({ week, durationMin, resourceIds }) => ({
       week,
@@ -137,7 +137,7 @@ async function fillOffers(
         ...range,
         finalDay,
         lessons,
-        wanted,
+        requestedStart,
         notBefore,
         openingHours: search.premises.openingHours,
         avoid: [...search.premises.closed, ...search.away, ...(search.avoid ? [search.avoid] : [])],
