@@ -93,7 +93,7 @@ module.exports = defineConfig([
     rules: { 'no-empty-pattern': ['warn', { allowObjectPatternsAsParameters: true }] },
   },
   {
-    files: ['**/*.config.js'],
+    files: ['**/*.config.{js,cjs}'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
 ]);
